@@ -1,0 +1,33 @@
+export { InputError, attempt } from "./InputError.js";
+export { LIMITS } from "./limits.js";
+
+export { haversineKm } from "./geo/distance.js";
+export { fitToFrame, toSvgPath } from "./geo/frame.js";
+export { decodeLine, encodeLine, simplifyLine } from "./geo/line.js";
+export { MAX_WAYPOINTS, pointSchema } from "./geo/schemas.js";
+
+export { isSameAmount, isZeroAmount, padAmount, sumAmounts } from "./money/amounts.js";
+export { currencyOfRegion, isCurrency, listCurrencies, minorDigits } from "./money/currency.js";
+export * from "./money/fields.js";
+export { costPer100, explainTrip, priceTrip, quoteTrip } from "./money/quote.js";
+export { SPLIT_MODES } from "./money/split.js";
+export { paymentStanding } from "./money/standing.js";
+export { toTypedNumber } from "./money/typedNumber.js";
+export {
+  CONSUMPTION_UNITS,
+  DISTANCE_UNITS,
+  ENERGY_TYPES,
+  ENERGY_UNITS,
+  consumptionUnitsFor,
+  convertConsumption,
+  convertPrice,
+  distanceInKm,
+  doubleDistance,
+  fixDistance,
+  priceUnitsFor,
+  unitsOfRegion,
+} from "./money/units.js";
+export { energyWorking } from "./money/working.js";
+
+export * from "./share/index.js";
+export * from "./tracking/index.js";

@@ -1,0 +1,34 @@
+import { InputError } from "../InputError.js";
+import { minorDigits } from "./currency.js";
+import { exact, stepsToText } from "./decimal.js";
+
+/** An amount as a BigInt count of the currency's smallest unit. Anything finer is refused. */
+export function toMinorUnits(amount, currency, name = "The amount") {
+  const digits = minorDigits(currency);
+  const units = exact(amount, name).mul(10 ** digits);
+  if (units.s < 0n) throw new InputError(`${name} cannot be negative.`);
+  if (units.d !== 1n) {
+    throw new InputError(
+      digits === 0
+        ? `${name} must be a whole number in ${currency}.`
+        : `${name} can have at most ${digits} decimals in ${currency}.`,
+    );
+  }
+  return units.n;
+}
+
+export const fromMinorUnits = (units, currency) => stepsToText(units, minorDigits(currency));
+
+/** The amount with exactly the currency's decimals: 10 euros gives "10.00". */
+export function padAmount(amount, currency) {
+  return fromMinorUnits(toMinorUnits(amount, currency), currency);
+}
+
+export function sumAmounts(amounts, currency) {
+  const units = amounts.reduce((sum, amount) => sum + toMinorUnits(amount, currency), 0n);
+  return fromMinorUnits(units, currency);
+}
+
+export const isZeroAmount = (amount) => exact(amount).n === 0n;
+
+export const isSameAmount = (first, second) => exact(first).equals(exact(second));
