@@ -1,0 +1,89 @@
+import { haversineKm } from "#domain";
+
+const MOST_OPTIONS = 3;
+// An alternative takes at most this many times as long as the fastest option…
+const SLOWEST_RATIO = 1.5;
+// …and leaves each other option's roads for this share of the trip, or for `ENOUGH_APART_KM`.
+const SHARE_APART = 0.15;
+const ENOUGH_APART_KM = 20;
+
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+export const totalOf = (legs, field) => sum(legs.map((leg) => leg[field]));
+
+// A whole number for each point, to about a decimetre.
+const pointKey = ([lat, lng]) =>
+  Math.round(lat * 1e6) * 2 ** 25 + (Math.round(lng * 1e6) % 2 ** 25);
+const toPoint = ([lat, lng]) => ({ lat, lng });
+
+/** How many kilometres of one leg option lie off the roads of another. */
+function kmApart(option, other) {
+  if (option === other) return 0;
+  const onOther = new Set(other.points.map(pointKey));
+  const { points } = option;
+  let km = 0;
+  for (let index = 1; index < points.length; index++) {
+    if (onOther.has(pointKey(points[index - 1])) && onOther.has(pointKey(points[index]))) continue;
+    km += haversineKm(toPoint(points[index - 1]), toPoint(points[index]));
+  }
+  return km;
+}
+
+/**
+ * Of all ways to pick one option a leg, the one with the least `field` that takes at most
+ * `mostSeconds` and differs from each chosen trip by `leastApartKm`. There are at most 3^10.
+ */
+function bestDifferent(legOptions, chosen, field, { mostSeconds, leastApartKm }) {
+  const apart = legOptions.map((options, leg) =>
+    options.map((option) => chosen.map((trip) => kmApart(option, trip[leg]))),
+  );
+  // The least that the legs from each one on must add, to give up on a choice early.
+  const leastFrom = (name) =>
+    legOptions.map((_, leg) =>
+      sum(legOptions.slice(leg).map((options) => Math.min(...options.map((each) => each[name])))),
+    );
+  const [leastCost, leastSeconds] = [leastFrom(field), leastFrom("seconds")];
+
+  let best = { cost: Infinity };
+  const picks = [];
+  const extend = (leg, cost, seconds, apartKm) => {
+    if (cost + (leastCost[leg] ?? 0) >= best.cost) return;
+    if (seconds + (leastSeconds[leg] ?? 0) > mostSeconds) return;
+    if (leg === legOptions.length) {
+      if (apartKm.every((km) => km > leastApartKm)) best = { cost, trip: [...picks] };
+      return;
+    }
+    legOptions[leg].forEach((option, index) => {
+      picks[leg] = option;
+      const further = apartKm.map((km, trip) => km + apart[leg][index][trip]);
+      extend(leg + 1, cost + option[field], seconds + option.seconds, further);
+    });
+  };
+  extend(0, 0, 0, new Array(chosen.length).fill(0));
+  return best.trip;
+}
+
+export const fastestTrip = (legOptions) => legOptions.map(([fastest]) => fastest);
+
+/**
+ * Up to three whole trips, fastest first, from each leg's options (also fastest first). After the
+ * fastest comes the shortest, since it costs least, and then the quickest that really differ.
+ */
+export function composeTrips(legOptions) {
+  const fastest = fastestTrip(legOptions);
+  const fastestKm = totalOf(fastest, "distanceKm");
+  const limits = {
+    mostSeconds: totalOf(fastest, "seconds") * SLOWEST_RATIO,
+    leastApartKm: Math.min(fastestKm * SHARE_APART, ENOUGH_APART_KM),
+  };
+
+  const trips = [fastest];
+  const shortest = bestDifferent(legOptions, trips, "distanceKm", limits);
+  if (shortest && totalOf(shortest, "distanceKm") < fastestKm) trips.push(shortest);
+  while (trips.length < MOST_OPTIONS) {
+    const next = bestDifferent(legOptions, trips, "seconds", limits);
+    if (!next) break;
+    trips.push(next);
+  }
+  return trips.sort((first, second) => totalOf(first, "seconds") - totalOf(second, "seconds"));
+}

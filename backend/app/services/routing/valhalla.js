@@ -1,0 +1,51 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+const PLATFORM = `${process.platform}/${process.arch}`;
+
+// What `valhalla_build_config` prints, less paths and sockets. That tool needs Python, and the
+// engine refuses a config that lacks these keys.
+const DEFAULTS_FILE = new URL("valhallaDefaults.json", import.meta.url);
+
+const TILE_CACHE_BYTES_PER_THREAD = 256 * 2 ** 20;
+const RESERVED_LABELS = 200_000;
+
+export const LONGEST_LEG_KM = 5000;
+
+/** `{ Actor }`, or `{ problem }` where the engine's native code does not load. */
+export async function loadValhalla() {
+  try {
+    return await import("@valhallajs/valhallajs");
+  } catch (cause) {
+    return { problem: `The routing engine does not run on this server (${PLATFORM}).`, cause };
+  }
+}
+
+// The package's `valhalla` command exits with 0 when a tool crashes, so tools are run directly.
+export const toolPath = (name) =>
+  fileURLToPath(new URL(`${PLATFORM}/${name}`, import.meta.resolve("@valhallajs/valhallajs")));
+
+export const tilesFolder = (mapDirectory) => path.join(mapDirectory, "tiles");
+
+/** The engine's settings for the map in `mapDirectory`. */
+export function valhallaConfig(mapDirectory) {
+  const config = JSON.parse(readFileSync(DEFAULTS_FILE, "utf8"));
+  // The engine's log holds coordinates.
+  config.logging = { type: "" };
+  Object.assign(config.mjolnir, {
+    tile_dir: tilesFolder(mapDirectory),
+    include_bicycle: false,
+    include_pedestrian: false,
+    use_lru_mem_cache: true,
+    max_cache_size: TILE_CACHE_BYTES_PER_THREAD,
+  });
+  for (const key of Object.keys(config.thor)) {
+    if (key.startsWith("max_reserved_labels")) config.thor[key] = RESERVED_LABELS;
+  }
+  Object.assign(config.service_limits.auto, {
+    max_distance: LONGEST_LEG_KM * 1000,
+    max_matrix_distance: LONGEST_LEG_KM * 1000,
+  });
+  return config;
+}
