@@ -1,0 +1,39 @@
+import { renameSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { parseArgs } from "node:util";
+
+import { InputError } from "#domain";
+
+import { buildCatalogue, toCatalogueText } from "./catalogue.js";
+import { describeBuild } from "./report.js";
+
+const USAGE = "Usage: npm run catalogue:build -- [FOLDER] [--out FILE] [--list-dropped]";
+const CATALOGUE = fileURLToPath(new URL("../../frontend/assets/catalogue.json", import.meta.url));
+
+function run() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { out: { type: "string", default: CATALOGUE }, "list-dropped": { type: "boolean" } },
+  });
+  const { REAL_DATA_DIR } = process.env;
+  const folder = positionals[0] ?? (REAL_DATA_DIR && join(REAL_DATA_DIR, "vehicles"));
+  if (!folder || positionals.length > 1) {
+    throw new InputError("Name the one folder that holds the tables, or set REAL_DATA_DIR.");
+  }
+
+  const build = buildCatalogue(folder);
+  // Renaming is atomic, so a failed write cannot leave half a catalogue.
+  const draft = `${values.out}.tmp`;
+  writeFileSync(draft, toCatalogueText(build.entries));
+  renameSync(draft, values.out);
+  console.log(describeBuild(build, { listAll: values["list-dropped"] }));
+}
+
+try {
+  run();
+} catch (error) {
+  if (!(error instanceof InputError) && !error.code) throw error;
+  console.error(`${error.message}\nThe catalogue was not changed.\n${USAGE}`);
+  process.exitCode = 1;
+}

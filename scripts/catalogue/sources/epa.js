@@ -1,0 +1,69 @@
+import { strFromU8, unzipSync } from "fflate";
+
+import { DISTANCE_UNITS, InputError } from "#domain";
+
+import { REASONS, faultIn, per100Km } from "../figures.js";
+import { figureIn, readTable } from "../table.js";
+
+const FIRST_YEAR = 2010;
+const KWH_PER_GALLON_EQUIVALENT = 33.705;
+
+const COLUMNS = {
+  make: ["make"],
+  model: ["model"],
+  baseModel: ["baseModel"],
+  year: ["year"],
+  fuel: ["fuelType1"],
+  technology: ["atvType"],
+  engine: ["eng_dscr"],
+  mpg: ["comb08"],
+  kwhPer100Miles: ["combE"],
+};
+
+function energyTypeOf(fuel) {
+  if (/gasoline/i.test(fuel)) return "petrol";
+  if (/diesel/i.test(fuel)) return "diesel";
+  if (/electricity/i.test(fuel)) return "electric";
+}
+
+/** For a plug-in hybrid, `comb08` is the figure on petrol alone, with the battery empty. */
+function figuresOf(row, energyType) {
+  const mpg = figureIn(row.mpg);
+  if (energyType !== "electric") return { consumption: mpg && per100Km(mpg, "MPG_US") };
+  return {
+    consumption: figureIn(row.kwhPer100Miles) / DISTANCE_UNITS.mi.size,
+    restated: mpg && per100Km(mpg / KWH_PER_GALLON_EQUIVALENT, "MI_KWH"),
+  };
+}
+
+function driveOf({ technology, engine }) {
+  if (/plug-in/i.test(technology)) return "plugIn";
+  if (/hybrid/i.test(technology)) return /mild/i.test(engine) ? "mild" : "hybrid";
+}
+
+function toReading(row) {
+  const car = { make: row.make, labels: [row.model, row.baseModel] };
+  if (!/^\d{4}$/.test(row.year)) throw new InputError(`"${row.year}" is not a model year.`);
+  if (Number(row.year) < FIRST_YEAR) return { ...car, dropped: REASONS.tooOld };
+  const energyType = energyTypeOf(row.fuel);
+  if (!energyType) return { ...car, dropped: REASONS.otherFuel };
+
+  const figures = figuresOf(row, energyType);
+  return {
+    ...car,
+    energyType,
+    drive: driveOf(row),
+    years: [Number(row.year)],
+    consumption: figures.consumption,
+    source: "EPA",
+    cycle: "EPA",
+    dropped: faultIn({ ...figures, energyType }),
+  };
+}
+
+/** Reads fueleconomy.gov's vehicles.csv.zip. */
+export function readEpa(bytes) {
+  const table = unzipSync(bytes)["vehicles.csv"];
+  if (!table) throw new InputError("It holds no vehicles.csv.");
+  return readTable(strFromU8(table), { delimiter: ",", columns: COLUMNS }).map(toReading);
+}

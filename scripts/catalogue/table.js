@@ -1,0 +1,52 @@
+import { parse } from "csv-parse/sync";
+
+import { InputError } from "#domain";
+
+const MISSING = /^(n\/?a|-)?$/i;
+const NUMBER = /^\d*[.,]?\d+$/;
+
+const tidy = (heading) => heading.toLowerCase().replace(/\s+/g, " ");
+
+/** A cell's figure: `undefined` where the table gives none, and NaN for other text. */
+export function figureIn(cell) {
+  if (MISSING.test(cell)) return undefined;
+  if (!NUMBER.test(cell)) return NaN;
+  return Number(cell.replace(",", ".")) || undefined;
+}
+
+/**
+ * The rows of a table as `{ field: cell }`. `columns` gives each field's headings, of which the
+ * table must have one. The fields in `optionalColumns` are blank where it has none.
+ */
+export function readTable(text, { delimiter, columns, optionalColumns = {} }) {
+  const lines = parse(text, {
+    delimiter,
+    bom: true,
+    trim: true,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    relax_column_count: true,
+    skip_records_with_empty_values: true,
+  });
+  const placeIn = (line, headings) =>
+    line.findIndex((cell) => headings.some((heading) => tidy(heading) === tidy(cell)));
+
+  const headerAt = lines.findIndex((line) => placeIn(line, columns.make) >= 0);
+  const header = lines[headerAt] ?? [];
+  for (const headings of Object.values(columns)) {
+    if (placeIn(header, headings) < 0) {
+      throw new InputError(
+        `It has no "${headings[0]}" column in a "${delimiter}"-separated table.`,
+      );
+    }
+  }
+
+  const places = Object.entries({ ...columns, ...optionalColumns }).map(([field, headings]) => [
+    field,
+    placeIn(header, headings),
+  ]);
+  const rows = lines.slice(headerAt + 1);
+  if (rows.length === 0) throw new InputError("It has no rows.");
+  return rows.map((line) =>
+    Object.fromEntries(places.map(([field, place]) => [field, line[place] ?? ""])),
+  );
+}
