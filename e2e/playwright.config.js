@@ -1,0 +1,16 @@
+import { defineConfig } from "@playwright/test";
+
+import { contextOptions, launchOptions } from "./support/browser.js";
+
+export default defineConfig({
+  testMatch: "*.spec.js",
+  // A folder for each run, since Playwright empties it first and runs may overlap.
+  outputDir: `../test-results/${(process.env.E2E_RUN ??= String(Date.now()))}`,
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: "list",
+  use: { ...contextOptions, launchOptions, actionTimeout: 15_000, screenshot: "only-on-failure" },
+});

@@ -1,0 +1,53 @@
+// Stand-ins for native code: the library's own where it ships one.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-maps", () => require("./setupMaps"));
+
+// Android's dialogs. The library's `jest` helpers choose what one answers.
+for (const dialog of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    open: jest.fn(),
+    dismiss: jest.fn(async () => true),
+  }));
+}
+
+jest.mock("expo-crypto", () => {
+  const { randomUUID, webcrypto } = require("node:crypto");
+  const getRandomValues = (array) => webcrypto.getRandomValues(array);
+  const getRandomBytes = (count) => getRandomValues(new Uint8Array(count));
+  return {
+    randomUUID,
+    getRandomValues,
+    getRandomBytes,
+    getRandomBytesAsync: async (count) => getRandomBytes(count),
+  };
+});
+
+// Only the keychain is replaced, so the library still checks keys and values.
+const mockKeychain = new Map();
+jest.mock("expo-secure-store/build/ExpoSecureStore", () => ({
+  getValueWithKeyAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
+  setValueWithKeyAsync: jest.fn(async (value, key) => void mockKeychain.set(key, value)),
+  deleteValueWithKeyAsync: jest.fn(async (key) => void mockKeychain.delete(key)),
+}));
+
+setUpTests();
+
+beforeEach(async () => {
+  mockKeychain.clear();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,52 @@
+import { existsSync, readdirSync } from "node:fs";
+import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { CommandError } from "./commands.js";
+import { compressFolder } from "./compress.js";
+import { exportApp } from "./expo.js";
+import { fingerprint, isStamped } from "./fingerprint.js";
+import { fromRoot } from "./paths.js";
+
+const INPUTS = [
+  "package-lock.json",
+  "domain",
+  "scripts/lib",
+  "frontend/App.js",
+  "frontend/index.js",
+  "frontend/app.config.js",
+  "frontend/babel.config.js",
+  "frontend/metro.config.js",
+  "frontend/assets",
+  "frontend/config",
+  "frontend/public",
+  "frontend/src",
+];
+
+const isReplaceable = (folder) =>
+  !existsSync(folder) || readdirSync(folder).length === 0 || existsSync(path.join(folder, "_expo"));
+
+/** Builds the web app into `outDir`, unless the build there is of the same sources. */
+export async function buildWeb({ outDir = fromRoot("frontend", "dist"), fast = false } = {}) {
+  const inlined = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
+  const expected = fingerprint(INPUTS, { fast, inlined: inlined.sort() });
+  const stamp = path.join(outDir, ".fingerprint");
+  if (isStamped(stamp, expected)) return;
+  if (!isReplaceable(outDir)) {
+    throw new CommandError(`${outDir} holds other files than a web build. Name an empty folder.`);
+  }
+
+  console.log("Building the web app. The first time takes a minute or two.");
+  const staging = await mkdtemp(path.join(tmpdir(), "trip-cost-web-"));
+  try {
+    await exportApp("web", staging);
+    console.log("Compressing the web app.");
+    await compressFolder(staging, { fast });
+    await rm(outDir, { recursive: true, force: true });
+    await cp(staging, outDir, { recursive: true });
+    await writeFile(stamp, expected);
+  } finally {
+    await rm(staging, { recursive: true, force: true });
+  }
+}
