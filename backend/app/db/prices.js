@@ -1,0 +1,57 @@
+const TABLE = "fuel_stations";
+
+export const FUELS = ["petrol", "diesel", "lpg"];
+
+const COLUMNS = [
+  { name: "name", type: "text", of: (station) => station.name },
+  { name: "lat", type: "double precision", of: (station) => station.lat },
+  { name: "lng", type: "double precision", of: (station) => station.lng },
+  ...FUELS.flatMap((fuel) => [
+    { name: `${fuel}_price`, type: "text", of: (station) => station.prices[fuel]?.price },
+    { name: `${fuel}_at`, type: "bigint", of: (station) => station.prices[fuel]?.updatedAt },
+  ]),
+];
+
+/**
+ * Swaps a country's stations in one transaction. They travel as one JSON value that is built
+ * beforehand, because SQLite makes every other writer wait for as long as this one takes.
+ */
+export async function replaceStations(db, country, stations) {
+  const isPostgres = db.client.dialect === "postgresql";
+  const rows = stations
+    .toSorted((first, second) => first.lat - second.lat)
+    .map((station) => COLUMNS.map((column) => column.of(station)));
+  const json = JSON.stringify(rows);
+  const names = COLUMNS.map(({ name }) => name);
+  const values = COLUMNS.map(({ type }, index) => `cast(value ->> ${index} as ${type})`);
+  const source = isPostgres ? "jsonb_array_elements(?)" : "jsonb_each(?)";
+
+  await db.transaction(async (transaction) => {
+    // Two imports at once would each keep the other's rows. Readers are not held up.
+    if (isPostgres) await transaction.raw(`lock table ${TABLE} in exclusive mode`);
+    await transaction(TABLE).where({ country }).delete();
+    await transaction.raw(
+      `insert into ${TABLE} (country, ${names}) select ?, ${values} from ${source}`,
+      [country, json],
+    );
+  });
+}
+
+export async function hasPricesSince(db, country, since) {
+  const anyFuel = (query) => FUELS.forEach((fuel) => query.orWhere(`${fuel}_at`, ">=", since));
+  return Boolean(await db(TABLE).first("country").where({ country }).where(anyFuel));
+}
+
+const inBox = (db, { south, north, west, east }) =>
+  db(TABLE).whereBetween("lat", [south, north]).whereBetween("lng", [west, east]);
+
+export function positionsInBox(db, box) {
+  return inBox(db, box).select("lat", "lng");
+}
+
+/** The stations in a box whose price for a fuel was published between `since` and `until`. */
+export function pricesInBox(db, box, { fuel, since, until }) {
+  return inBox(db, box)
+    .whereBetween(`${fuel}_at`, [since, until])
+    .select("country", "name", "lat", "lng", { price: `${fuel}_price`, updatedAt: `${fuel}_at` });
+}
