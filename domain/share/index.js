@@ -1,1 +1,3 @@
-export {};
+export { publicPolyline, trimLineEnds } from "./publicLine.js";
+export { shareIdForToken } from "./shareId.js";
+export { claimSchema, sharePayloadSchema, shareUploadSchema } from "./schemas.js";
