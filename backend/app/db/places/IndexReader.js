@@ -1,0 +1,94 @@
+import Database from "better-sqlite3";
+
+const PLACE = `
+  SELECT places.id, draft_id AS draftId, kind, name, lat, lng, importance, routable, names, aliases,
+    street, world_id AS worldId, reach_km AS reachKm, district, town, region, country,
+    town_lat AS townLat, town_lng AS townLng, words AS areaWords, nearby_words AS nearbyWords
+  FROM places JOIN areas ON areas.id = area_id`;
+
+const CACHE_KIB = 8000;
+
+const quote = (word) => `"${word.replaceAll('"', '""')}"`;
+
+function anyOf({ prefixes = [], words = [] }) {
+  return `(${[...prefixes.map((prefix) => `${quote(prefix)}*`), ...words.map(quote)].join(" OR ")})`;
+}
+
+/** Reads one index file. */
+export class IndexReader {
+  #db;
+  #sql;
+
+  constructor(file) {
+    const db = new Database(file, { readonly: true });
+    db.pragma(`cache_size = -${CACHE_KIB}`);
+    this.#db = db;
+    this.#sql = {
+      matches: db.prepare("SELECT rowid FROM search(?) ORDER BY rowid LIMIT ?").pluck(),
+      places: db.prepare(`${PLACE} WHERE places.id IN (SELECT value FROM json_each(?))`),
+      towns: db.prepare(`${PLACE} WHERE reach_km IS NOT NULL
+        AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east`),
+      worldTown: db.prepare("SELECT 1 FROM places WHERE world_id = ?"),
+      words: db.prepare("SELECT value FROM json_each(?) WHERE value IN vocabulary").pluck(),
+      prefixes: db
+        .prepare(
+          `SELECT value FROM json_each(?) WHERE EXISTS
+             (SELECT 1 FROM vocabulary WHERE word >= value AND word < value || char(1114111))`,
+        )
+        .pluck(),
+      addresses: db.prepare(`
+        SELECT key, number, lat, lng, routable FROM addresses
+        WHERE draft_id = @draftId AND (key = @key OR key BETWEEN @key || 'a' AND @key || 'z')`),
+      roadCells: db.prepare("SELECT cell FROM road_cells WHERE cell BETWEEN ? AND ?").pluck(),
+      fact: db.prepare("SELECT value FROM facts WHERE name = ?").pluck(),
+    };
+  }
+
+  /**
+   * The ids of the most important places that meet every condition. A condition is
+   * `{ columns, prefixes, words }`, and is met by any one of its prefixes or words.
+   */
+  idsMatching(conditions, limit) {
+    const expression = conditions
+      .map((condition) => `{${condition.columns.join(" ")}}: ${anyOf(condition)}`)
+      .join(" AND ");
+    return this.#sql.matches.all(expression, limit);
+  }
+
+  places(ids) {
+    return this.#sql.places.all(JSON.stringify(ids));
+  }
+
+  townsIn(box) {
+    return this.#sql.towns.iterate(box);
+  }
+
+  holdsWorldTown(worldId) {
+    return this.#sql.worldTown.get(worldId) !== undefined;
+  }
+
+  knownWords(words) {
+    return this.#sql.words.all(JSON.stringify(words));
+  }
+
+  knownPrefixes(prefixes) {
+    return this.#sql.prefixes.all(JSON.stringify(prefixes));
+  }
+
+  /** The house with this number, and those that add a letter to it. */
+  addresses(draftId, key) {
+    return this.#sql.addresses.all({ draftId, key });
+  }
+
+  roadCellsBetween(first, last) {
+    return this.#sql.roadCells.all(first, last);
+  }
+
+  fact(name) {
+    return JSON.parse(this.#sql.fact.get(name));
+  }
+
+  close() {
+    this.#db.close();
+  }
+}

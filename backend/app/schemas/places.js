@@ -1,0 +1,49 @@
+import { z } from "zod";
+
+import { MAX_WAYPOINTS, pointSchema } from "#domain";
+
+const MAX_QUERY_LENGTH = 200;
+const MAX_NEAR_LENGTH = 600;
+const DEGREES = String.raw`-?\d+(?:\.\d+)?(?:e-\d+)?`;
+const POINT = `${DEGREES}, ?${DEGREES}`;
+
+function toPoints(text) {
+  return (text ? text.split(";") : []).map((pair) => {
+    const [lat, lng] = pair.split(",").map(Number);
+    return { lat, lng };
+  });
+}
+
+export const placeQuerySchema = z.object({
+  q: z
+    .string()
+    .max(MAX_QUERY_LENGTH, `A search has at most ${MAX_QUERY_LENGTH} characters.`)
+    .describe("What has been typed so far: a name, an address or coordinates."),
+  near: z
+    .string()
+    .max(MAX_NEAR_LENGTH, { abort: true })
+    .regex(new RegExp(`^(?:${POINT}(?:;${POINT})*)?$`), "Give the points as lat,lng;lat,lng.")
+    .transform(toPoints)
+    .pipe(z.array(pointSchema).max(MAX_WAYPOINTS))
+    .optional()
+    .describe("The trip's other waypoints, as lat,lng;lat,lng. Places around them rank first."),
+});
+
+export const placesSchema = z.array(
+  z.object({
+    label: z.string().describe("The name and the detail, different for each place in an answer."),
+    name: z.string(),
+    detail: z.string(),
+    town: z.string().nullable().describe("The town alone, for a trip's title."),
+    kind: z.enum(["town", "street", "address", "poi", "coordinates"]),
+    ...pointSchema.shape,
+    routable: z.boolean().describe("Whether the road map reaches this place."),
+    note: z.string().optional().describe("How the place differs from what was asked for."),
+  }),
+);
+
+export const coverageSchema = z.object({
+  sampleOnly: z.boolean(),
+  regions: z.array(z.string()),
+  suggestions: placesSchema,
+});

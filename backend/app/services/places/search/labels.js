@@ -1,0 +1,72 @@
+import { haversineKm } from "#domain";
+
+import { KM_PER_DEGREE, kmPerDegreeEast } from "../geography.js";
+
+const COMPASS = "north north-east east south-east south south-west west north-west".split(" ");
+
+const rounded = (degrees) => Number(degrees.toFixed(6));
+
+export const formatPoint = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+function bearingFromTown({ lat, lng, townLat, townLng }) {
+  if (townLat === null) return undefined;
+  const angle = Math.atan2((lng - townLng) * kmPerDegreeEast(lat), (lat - townLat) * KM_PER_DEGREE);
+  const km = haversineKm({ lat, lng }, { lat: townLat, lng: townLng });
+  return `${km.toFixed(1)} km ${COMPASS.at(Math.round(angle / (Math.PI / 4)))} of the centre`;
+}
+
+// What is added to labels that would be the same, until they differ.
+const TELLING_APART = [
+  ["region", (place) => place.region],
+  ["street", (place) => place.street],
+  ["district", (place) => place.district],
+  ["position", bearingFromTown],
+  ["position", formatPoint],
+];
+
+function detailOf({ place, shown }) {
+  const parts = [
+    shown.position,
+    shown.street,
+    shown.district,
+    place.town,
+    shown.region,
+    place.country,
+  ];
+  return [...new Set(parts)].filter(Boolean).join(", ");
+}
+
+const labelOf = (entry) => [entry.place.name, detailOf(entry)].filter(Boolean).join(", ");
+
+function usualParts(place) {
+  const isRepeat = (part) => part === place.name || part === place.town;
+  if (place.kind === "town")
+    return { region: place.town || isRepeat(place.region) ? null : place.region };
+  return { street: place.street };
+}
+
+/** Places as the API gives them, with labels that differ from one another. */
+export function labelled(places) {
+  const entries = places.map((place) => ({ place, shown: usualParts(place) }));
+  for (const [part, read] of TELLING_APART) {
+    const labels = entries.map(labelOf);
+    for (const [position, { place, shown }] of entries.entries()) {
+      const namesakes = places.filter((_, other) => labels[other] === labels[position]);
+      if (namesakes.some((other) => read(other) !== read(place))) shown[part] = read(place);
+    }
+  }
+  return entries.map((entry) => {
+    const { name, town, kind, lat, lng, routable, note } = entry.place;
+    return {
+      label: labelOf(entry),
+      name,
+      detail: detailOf(entry),
+      town: kind === "town" ? name : town,
+      kind,
+      lat: rounded(lat),
+      lng: rounded(lng),
+      routable: Boolean(routable),
+      ...(note && { note }),
+    };
+  });
+}

@@ -1,0 +1,55 @@
+// Letters that Unicode does not take apart into a base and an accent.
+const PLAIN = {
+  ß: "ss",
+  ø: "o",
+  ł: "l",
+  ħ: "h",
+  đ: "d",
+  ð: "d",
+  þ: "th",
+  æ: "ae",
+  œ: "oe",
+  ı: "i",
+};
+const SPELLED_OUT = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" };
+const APOSTROPHES = /['’‘`´ʻʼ]/g;
+const STREET_ENDING = /(?<=\p{L}{2})(strasse|gasse|platz|weg|allee|gatan|vagen|straat)\b/gu;
+
+/** Text as lower-case words without accents or punctuation, one space between them. */
+export function fold(text) {
+  return text
+    .toLowerCase()
+    .replace(/['’‘`´]s(?![\p{L}\p{N}])/gu, "s")
+    .replace(APOSTROPHES, " ")
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/\p{M}/gu, "")
+    .replace(/[ßøłħđðþæœı]/g, (letter) => PLAIN[letter])
+    .replace(/[^\p{L}\p{N}]+/gu, " ")
+    .trim();
+}
+
+/** What two spellings of one name, or of one house number, have in common. */
+export const keyOf = (text) => fold(text).replaceAll(" ", "");
+
+/** The folded forms in which people type a name: Städtle as "stadtle" and "staedtle". */
+export function spellingsOf(name) {
+  const folded = fold(name);
+  const spellings = [
+    folded,
+    fold(name.toLowerCase().replace(/[äöüøå]/g, (letter) => SPELLED_OUT[letter])),
+    fold(name.replace(APOSTROPHES, "")),
+    folded.replace(STREET_ENDING, " $1"),
+    folded.replace(/\b([a-z]{1,2})(\d)/g, "$1 $2"),
+  ];
+  if (folded.split(" ").length <= 3) spellings.push(folded.replaceAll(" ", ""));
+  return [...new Set(spellings)].filter(Boolean);
+}
+
+/** The index term that finds a place by the whole of one of its names. */
+export const wholeNameTag = (folded) => `0n${folded.replaceAll(" ", "")}`;
+
+/** The distinct words of some folded texts, as one text. */
+export function distinctWords(texts) {
+  return [...new Set(texts.flatMap((text) => text.split(" ")))].filter(Boolean).join(" ");
+}
