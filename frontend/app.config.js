@@ -1,6 +1,67 @@
+const settings = require("./config/settings");
+const { version } = require("./package.json");
+
+const NAVY = "#1e3e7b";
+const PAGE = { light: "#f7f2e8", dark: "#0c162b" };
+
+const image = (name) => `./assets/images/${name}.png`;
+
+// Android allows plain HTTP in debug builds only. iOS has one Info.plist for debug and release.
+const localNetwork = settings.STORE_BUILD
+  ? { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } }
+  : {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: "This test build talks to a backend on your own network.",
+    };
+
+// Expo's template and its file module ask for these, and the app has no use for them.
+const UNUSED_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+];
+
 module.exports = {
-  name: "Trip Cost Splitting",
+  name: settings.APP_NAME,
   slug: "trip-cost-splitting",
+  version,
+  icon: image("icon"),
   userInterfaceStyle: "automatic",
-  web: { output: "single", lang: "en" },
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: settings.APP_ID,
+    buildNumber: String(settings.APP_BUILD_NUMBER),
+    supportsTablet: true,
+    infoPlist: localNetwork,
+  },
+  android: {
+    package: settings.APP_ID,
+    versionCode: settings.APP_BUILD_NUMBER,
+    adaptiveIcon: {
+      foregroundImage: image("adaptive-icon"),
+      monochromeImage: image("adaptive-icon"),
+      backgroundColor: NAVY,
+    },
+    // Trips hold names and where people drove, so they stay out of Google's backup.
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+  },
+  web: { output: "single", lang: "en", favicon: image("favicon") },
+  plugins: [
+    "@react-native-community/datetimepicker",
+    "expo-iap",
+    "expo-localization",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: image("splash"),
+        imageWidth: 160,
+        backgroundColor: PAGE.light,
+        dark: { image: image("splash"), backgroundColor: PAGE.dark },
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: settings.ANDROID_MAPS_API_KEY }],
+    ["./config/withStorageLimit", { megabytes: 512 }],
+  ],
 };

@@ -1,0 +1,33 @@
+// Redraws the app's PNG icons from mark.svg. Run it after changing that file.
+import { readFile } from "node:fs/promises";
+
+import { chromium } from "@playwright/test";
+
+import { launchOptions } from "../e2e/support/browser.js";
+import { fromRoot } from "./lib/paths.js";
+
+const NAVY = "#1e3e7b";
+
+// Android may crop an adaptive icon to the middle 61%, and a splash icon to a circle.
+const IMAGES = [
+  { name: "icon", size: 1024, scale: 0.92, background: NAVY },
+  { name: "adaptive-icon", size: 1024, scale: 0.72, background: "none" },
+  { name: "splash", size: 640, scale: 0.86, background: NAVY, radius: "50%" },
+  { name: "favicon", size: 96, scale: 1, background: NAVY, radius: "22%" },
+];
+
+const inImages = (file) => fromRoot("frontend", "assets", "images", file);
+const mark = await readFile(inImages("mark.svg"), "utf8");
+
+const browser = await chromium.launch(launchOptions);
+for (const { name, size, scale, background, radius = 0 } of IMAGES) {
+  const page = await browser.newPage({ viewport: { width: size, height: size } });
+  await page.setContent(`
+    <style>
+      div { position: fixed; inset: 0; background: ${background}; border-radius: ${radius} }
+      svg { scale: ${scale} }
+    </style>
+    <div>${mark}</div>`);
+  await page.screenshot({ path: inImages(`${name}.png`), omitBackground: true });
+}
+await browser.close();
