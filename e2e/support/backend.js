@@ -14,8 +14,11 @@ const READY_LINE = /running at (http:\/\/\S+)\s/;
  * `output()` is all that it has printed; `stop(signal)` ends it.
  */
 export async function startServing(program, args, { env, cwd = fromRoot() } = {}) {
+  // npm and npx pass no signal on to the server, so they get a process group to end as a whole.
+  const detached = program !== process.execPath;
   const child = spawn(program, args, {
     cwd,
+    detached,
     // The empty settings keep a developer's own `.env` out of the tests.
     env: {
       ...process.env,
@@ -24,13 +27,20 @@ export async function startServing(program, args, { env, cwd = fromRoot() } = {}
       RATE_LIMIT: "0",
       DATABASE_URL: "",
       PUBLIC_URL: "",
+      WEB_DIR: process.env.WEB_DIR ?? "",
       ...env,
     },
     stdio: ["ignore", "pipe", "pipe"],
   });
-  const ended = once(child, "exit");
-  const endWithParent = () => child.kill();
+  const ended = once(child, "close");
+  function kill(signal) {
+    const isRunning = child.pid && child.exitCode === null && child.signalCode === null;
+    if (isRunning) process.kill(detached ? -child.pid : child.pid, signal);
+  }
+  const endWithParent = () => kill();
   process.once("exit", endWithParent);
+  // Ctrl+C does not reach another process group.
+  if (detached) process.once("SIGINT", () => process.exit(130));
 
   let output = "";
   const url = await new Promise((resolve, reject) => {
@@ -46,7 +56,7 @@ export async function startServing(program, args, { env, cwd = fromRoot() } = {}
 
   async function stop(signal) {
     process.off("exit", endWithParent);
-    child.kill(signal);
+    kill(signal);
     await ended;
   }
   return { url, pid: child.pid, output: () => output, stop };
@@ -73,4 +83,19 @@ export async function startBackend({ dataDir, env } = {}) {
     if (!dataDir) await rm(folder, { recursive: true, force: true });
   }
   return { ...backend, dataDir: folder, stop };
+}
+
+/** The routes that the backend at `url` offers across the sample map, about 14.5 km. */
+export async function routeAcrossSample(url) {
+  const waypoints = [
+    { lat: 57.67, lng: 11.9 },
+    { lat: 57.73, lng: 12.05 },
+  ];
+  const answer = await fetch(`${url}/routes`, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify({ waypoints }),
+  });
+  if (!answer.ok) throw new Error(`No route: ${await answer.text()}`);
+  return answer.json();
 }
