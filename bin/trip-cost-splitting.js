@@ -1,4 +1,7 @@
 #!/usr/bin/env node
+import console from "node:console";
+import process from "node:process";
+
 import Database from "better-sqlite3";
 
 const COMMANDS = new Map([

@@ -5,7 +5,7 @@ import { spawnSync } from "node:child_process";
 import { mkdir, mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { test } from "node:test";
+import { after, test } from "node:test";
 import { pathToFileURL } from "node:url";
 
 import { run } from "../scripts/lib/commands.js";
@@ -13,7 +13,7 @@ import { ROOT } from "../scripts/lib/paths.js";
 import { routeAcrossSample, startServing } from "./support/backend.js";
 
 const SOURCES = {
-  async tarball(folder) {
+  async tarball() {
     await run("npm", ["pack", "--loglevel=warn", "--pack-destination", folder]);
     const tarball = (await readdir(folder)).find((name) => name.endsWith(".tgz"));
     return `file:${path.join(folder, tarball)}`;
@@ -24,14 +24,11 @@ const SOURCES = {
 const source = process.env.INSTALL_FROM ?? "tarball";
 const skip = process.platform !== "linux" && "only Linux lets a test move the user's data folder";
 
+const folder = await mkdtemp(path.join(tmpdir(), "trip-cost-install-"));
+after(() => rm(folder, { recursive: true, force: true }));
+
 test(`one command serves the app from ${source}`, { skip, timeout: 1_800_000 }, async (t) => {
-  const folder = await mkdtemp(path.join(tmpdir(), "trip-cost-install-"));
-  let app;
-  t.after(async () => {
-    await app?.stop();
-    await rm(folder, { recursive: true, force: true });
-  });
-  const npx = ["--yes", "--allow-scripts=better-sqlite3", await SOURCES[source](folder)];
+  const npx = ["--yes", "--allow-scripts=better-sqlite3", await SOURCES[source]()];
   const cwd = path.join(folder, "empty");
   await mkdir(cwd);
   const env = {
@@ -42,7 +39,8 @@ test(`one command serves the app from ${source}`, { skip, timeout: 1_800_000 }, 
     DATA_DIR: undefined,
     WEB_DIR: undefined,
   };
-  app = await startServing("npx", npx, { cwd, env });
+  const app = await startServing("npx", npx, { cwd, env });
+  t.after(() => app.stop());
 
   await t.test("the web app and its script are served, compressed", async () => {
     const page = await (await fetch(app.url)).text();
