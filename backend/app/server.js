@@ -1,28 +1,66 @@
-import { existsSync } from "node:fs";
-
-import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
-import { sendError } from "./api/errorHandler.js";
+import { allowOtherOrigins } from "./api/crossOrigin.js";
+import { refuseUnknownPath, sendConnectionError, sendError } from "./api/errorHandler.js";
+import { describeApi } from "./api/openApi.js";
+import { limitRate, proxyTrust } from "./api/rateLimits.js";
+import healthRoutes from "./api/routes/health.js";
 import mapRoutes from "./api/routes/maps.js";
 import priceRoutes from "./api/routes/prices.js";
+import sharePageRoutes from "./api/routes/sharePage.js";
+import shareRoutes from "./api/routes/shares.js";
+import webRoutes from "./api/routes/web.js";
+import { privateLogging } from "./core/logging.js";
 import { openDatabase } from "./db/database.js";
+import { startExpirySweep } from "./services/shares/expiry.js";
 
-export async function buildServer(config) {
-  const server = Fastify();
+function createFastify(config) {
+  const server = Fastify({
+    ...privateLogging(),
+    trustProxy: proxyTrust(config),
+    bodyLimit: 16 * 1024,
+    requestTimeout: 60_000,
+    // Requests that arrive during shutdown are still answered, on a connection that then closes.
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
+  });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendError);
+  server.setNotFoundHandler(refuseUnknownPath);
+  server.removeContentTypeParser("text/plain");
+  server.addHook("onRequest", (request, reply, done) => {
+    reply.headers({
+      "referrer-policy": "no-referrer",
+      "x-content-type-options": "nosniff",
+    });
+    done();
+  });
+  return server;
+}
 
+export async function buildServer(config) {
+  const server = createFastify(config);
   const db = await openDatabase(config);
-  server.addHook("onClose", () => db.destroy());
+  const stopSweep = startExpirySweep(db, server.log);
+  server.addHook("onClose", async () => {
+    await stopSweep();
+    await db.destroy();
+  });
 
-  server.get("/health", () => ({ status: "ok" }));
-  await server.register(mapRoutes, { config });
-  await server.register(priceRoutes, { db });
-  if (existsSync(config.webDir)) {
-    await server.register(fastifyStatic, { root: config.webDir, preCompressed: true });
-  }
+  await allowOtherOrigins(server, config);
+  await describeApi(server);
+  await server.register(healthRoutes);
+  await server.register(webRoutes, { config });
+
+  await server.register(async (api) => {
+    await limitRate(api, config);
+    await api.register(mapRoutes, { config });
+    await api.register(priceRoutes, { db });
+    await api.register(shareRoutes, { config, db });
+    await api.register(sharePageRoutes, { config, db, prefix: "/s" });
+  });
   return server;
 }

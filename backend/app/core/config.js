@@ -7,13 +7,35 @@ import { z } from "zod";
 
 const PROJECT_ROOT = fileURLToPath(new URL("../../..", import.meta.url));
 
+const wholeNumber = (max, rule) => z.coerce.number(rule).int(rule).min(0, rule).max(max, rule);
+
+const commaList = (item) =>
+  z
+    .string()
+    .transform((text) => text.split(",").map((entry) => entry.trim()))
+    .pipe(z.array(item));
+
+const webAddress = z.url({
+  protocol: /^https?$/,
+  error: "must be a web address, such as https://trips.example.org",
+});
+
+const proxyAddress = z.union(
+  [z.enum(["none", "loopback", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  "must be none, loopback, uniquelocal, or IP addresses and ranges such as 10.0.0.0/8",
+);
+
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: wholeNumber(65535, "must be a whole number from 0 to 65535").default(3000),
   HOST: z.string().default("127.0.0.1"),
   DATA_DIR: z.string().default(envPaths("trip-cost-splitting", { suffix: "" }).data),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  RATE_LIMIT: z.coerce.number().int().min(0).default(600),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: "must look like postgres://user@host/database" })
+    .optional(),
+  PUBLIC_URL: webAddress.regex(/^[^?#]*$/, "cannot hold ? or #").optional(),
+  RATE_LIMIT: wholeNumber(1e9, "must be a number of requests a minute, or 0").default(600),
+  TRUST_PROXY: commaList(proxyAddress).optional(),
+  CORS_ORIGINS: commaList(webAddress).default([]),
   WEB_DIR: z.string().default(path.join(PROJECT_ROOT, "frontend", "dist")),
 });
 
@@ -27,7 +49,10 @@ export function readEnvironment() {
 export function loadConfig(environment = readEnvironment()) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
   const { data, error } = settingsSchema.safeParse(given);
-  if (error) throw new Error(`A setting is not valid.\n${z.prettifyError(error)}`);
+  if (error) {
+    const faults = error.issues.map((issue) => `The setting ${issue.path[0]} ${issue.message}.`);
+    throw new Error(faults.join("\n"));
+  }
   return {
     port: data.PORT,
     host: data.HOST,
@@ -35,6 +60,8 @@ export function loadConfig(environment = readEnvironment()) {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ""),
     rateLimit: data.RATE_LIMIT,
+    trustedProxies: data.TRUST_PROXY?.filter((entry) => entry !== "none"),
+    corsOrigins: data.CORS_ORIGINS.map((address) => new URL(address).origin),
     webDir: path.resolve(data.WEB_DIR),
   };
 }

@@ -1,0 +1,89 @@
+import { ApiError } from "../../core/ApiError.js";
+import { publicAddress } from "../../core/publicAddress.js";
+import { shareRouteSchemas as schemas } from "../../schemas/shares.js";
+import {
+  claimPaid,
+  createLink,
+  readLink,
+  removeLink,
+  updateLink,
+} from "../../services/shares/links.js";
+import { isWellFormedToken, newToken } from "../../services/shares/tokens.js";
+import { newLinkLimit } from "../rateLimits.js";
+
+const UPLOAD_LIMIT = 256 * 1024;
+
+const toTime = (milliseconds) => new Date(milliseconds).toISOString();
+
+function bearerToken(request) {
+  const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "") ?? [];
+  if (token) return token;
+  throw new ApiError(401, "token_required", "Send the link's token as Authorization: Bearer.");
+}
+
+function tokenBroughtBy(request) {
+  if (request.headers.authorization === undefined) return undefined;
+  const token = bearerToken(request);
+  if (isWellFormedToken(token)) return token;
+  throw new ApiError(401, "invalid_token", "A token must be 64 random hex digits.");
+}
+
+// Some clients name JSON on every request, and Fastify would then ask for a body.
+async function ignoreContentType(request) {
+  delete request.raw.headers["content-type"];
+}
+
+const describeResult = ({ payload, payments, expiresAt }) => ({
+  payload,
+  payments: payments.map((payment) => ({ ...payment, paidAt: toTime(payment.paidAt) })),
+  expiresAt: toTime(expiresAt),
+  now: toTime(Date.now()),
+});
+
+export default async function shareRoutes(server, { config, db }) {
+  const describeLink = ({ id, expiresAt }) => ({
+    id,
+    link: `${publicAddress(config, server.server)}/s/${id}`,
+    expiresAt: toTime(expiresAt),
+  });
+
+  server.addHook("onRequest", async (request, reply) => {
+    reply.headers({ "cache-control": "no-store", "x-robots-tag": "noindex" });
+  });
+
+  server.post(
+    "/shares",
+    {
+      schema: schemas.create,
+      bodyLimit: UPLOAD_LIMIT,
+      config: { rateLimit: newLinkLimit(config) },
+    },
+    async (request, reply) => {
+      const brought = tokenBroughtBy(request);
+      const claimToken = brought ? undefined : newToken();
+      const share = await createLink(db, brought ?? claimToken, request.body);
+      return reply.code(201).send({ ...describeLink(share), claimToken });
+    },
+  );
+
+  server.put("/shares/:id", { schema: schemas.update, bodyLimit: UPLOAD_LIMIT }, async (request) =>
+    describeLink(await updateLink(db, request.params.id, bearerToken(request), request.body)),
+  );
+
+  server.delete(
+    "/shares/:id",
+    { schema: schemas.remove, preParsing: ignoreContentType },
+    async (request, reply) => {
+      await removeLink(db, request.params.id, bearerToken(request));
+      return reply.code(204).send();
+    },
+  );
+
+  server.get("/shares/:id", { schema: schemas.read }, async (request) =>
+    describeResult(await readLink(db, request.params.id)),
+  );
+
+  server.post("/shares/:id/paid", { schema: schemas.claim }, async (request) =>
+    describeResult(await claimPaid(db, request.params.id, request.body)),
+  );
+}

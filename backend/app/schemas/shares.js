@@ -1,0 +1,83 @@
+import { z } from "zod";
+
+import { claimSchema, sharePayloadSchema, shareUploadSchema } from "#domain";
+
+import { refusals } from "./errors.js";
+
+const params = z.object({ id: z.string() });
+const time = z.iso.datetime();
+
+const link = z.object({ id: z.uuid(), link: z.url(), expiresAt: time });
+
+const result = z.object({
+  // Stored payloads were checked on the way in, so only the shape is needed here.
+  payload: z.object(sharePayloadSchema.shape),
+  payments: z.array(z.object({ participantId: z.string(), amount: z.string(), paidAt: time })),
+  expiresAt: time,
+  now: time.describe("The server's clock, against which to read `paidAt`."),
+});
+
+const GONE = { 404: "The link was deleted, or never existed", 410: "The link has expired" };
+const BAD_TOKEN = { 401: "No token was sent", 403: "The token belongs to another link" };
+const BAD_UPLOAD = {
+  400: "The payload breaks a rule",
+  409: "The currency changed after a payment",
+  413: "The body is too large",
+};
+const TOO_OFTEN = { 429: "Too many requests" };
+
+export const shareRouteSchemas = {
+  create: {
+    summary: "Make a link that lasts seven days",
+    description:
+      "To make retries safe, bring a token of 64 random hex digits. A repeat then updates the " +
+      "same link, and the answer has no `claimToken`.",
+    security: [{}, { claimToken: [] }],
+    body: shareUploadSchema,
+    response: {
+      201: link.extend({ claimToken: z.string().optional() }),
+      ...refusals({ ...BAD_UPLOAD, ...TOO_OFTEN, 401: "The token is malformed", 410: GONE[410] }),
+    },
+  },
+  update: {
+    summary: "Replace a link's payload, keeping its id and expiry",
+    security: [{ claimToken: [] }],
+    params,
+    body: shareUploadSchema,
+    response: { 200: link, ...refusals({ ...BAD_UPLOAD, ...BAD_TOKEN, ...GONE, ...TOO_OFTEN }) },
+  },
+  remove: {
+    summary: "Delete a link, expired or not",
+    security: [{ claimToken: [] }],
+    params,
+    response: {
+      204: z.undefined().describe("The link is gone"),
+      ...refusals({ ...BAD_TOKEN, ...TOO_OFTEN, 404: "No such link, and not this token's" }),
+    },
+  },
+  read: {
+    summary: "Read a link's payload and payments",
+    params,
+    response: { 200: result, ...refusals({ ...GONE, ...TOO_OFTEN }) },
+  },
+  claim: {
+    summary: "Mark one person's share as paid",
+    params,
+    body: claimSchema,
+    response: {
+      200: result,
+      ...refusals({
+        ...GONE,
+        ...TOO_OFTEN,
+        400: "The body breaks a rule",
+        409: "The share is no longer `amount`",
+        422: "The person is not on the trip, or has nothing to pay",
+      }),
+    },
+  },
+};
+
+/** A form on the page always says which amount it showed. */
+export const pageClaimSchema = claimSchema.required();
+
+export const pageQuerySchema = z.object({ marked: z.string().optional().catch(undefined) });

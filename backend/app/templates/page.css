@@ -1,0 +1,223 @@
+:root {
+  --page: #f7f2e8;
+  --card: #fff;
+  --raised: #f2ede2;
+  --rule: #dde2ee;
+  --header: #31579f;
+  --accent: #ffec80;
+  --action: #1e3e7b;
+  --text: #19396f;
+  --secondary: #5c6582;
+  --caption: #7a5d2a;
+  --success: #1f7049;
+  --success-tint: #dcf7df;
+  --warning: #855600;
+  --warning-tint: #fff4c6;
+  --serif: "Iowan Old Style", Palatino, "Palatino Linotype", serif;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #0c162b;
+    --card: #15233f;
+    --raised: #1e3052;
+    --rule: #2b3f66;
+    --header: #1e3e7b;
+    --action: #a9c4f7;
+    --text: #f5f0e4;
+    --secondary: #bcc7df;
+    --caption: #dcc088;
+    --success: #7ddba8;
+    --success-tint: #143a2c;
+    --warning: #f3c766;
+    --warning-tint: #3d3010;
+  }
+}
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  background: var(--page);
+  color: var(--text);
+  font:
+    1rem/1.4 system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+header,
+main,
+footer {
+  padding: 20px max(20px, 50% - 280px);
+}
+header {
+  background: var(--header);
+  color: #fff;
+}
+main {
+  display: grid;
+  gap: 16px;
+}
+footer {
+  display: grid;
+  gap: 8px;
+  padding-top: 0;
+}
+h1,
+h2,
+dd,
+.figure {
+  font: 700 1.5rem/1.2 var(--serif);
+}
+h1 {
+  margin-top: 4px;
+  font-size: clamp(1.5rem, 8vw, 2rem);
+}
+footer,
+.detail,
+.change,
+.pill {
+  font-size: 0.875rem;
+}
+footer,
+.detail,
+.pill {
+  color: var(--secondary);
+}
+.caption {
+  color: var(--caption);
+  font-size: 0.75rem;
+  font-weight: 700;
+  letter-spacing: 0.12em;
+  text-transform: uppercase;
+}
+header .caption {
+  color: var(--accent);
+}
+.card {
+  padding: 20px;
+  border: 1px solid var(--rule);
+  border-radius: 28px;
+  background: var(--card);
+  box-shadow: 0 6px 18px #19396f14;
+}
+.summary {
+  padding: 0;
+  overflow: hidden;
+}
+svg {
+  display: block;
+  width: 100%;
+  max-height: 200px;
+  background: var(--raised);
+  fill: none;
+  stroke: var(--action);
+  stroke-width: 3;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.ring {
+  stroke-width: 14;
+}
+.start {
+  stroke: var(--card);
+  stroke-width: 8;
+}
+.end {
+  stroke: var(--accent);
+  stroke-width: 8;
+}
+dl,
+.heading,
+li {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px 12px;
+}
+dl {
+  padding: 16px 20px;
+}
+dl > :last-child {
+  margin-left: auto;
+  text-align: right;
+}
+.heading {
+  align-items: baseline;
+  row-gap: 0;
+}
+ul {
+  padding: 0;
+  margin: 4px 0 -12px;
+}
+li {
+  padding: 12px 0;
+}
+li + li {
+  border-top: 1px solid var(--rule);
+}
+.person {
+  flex: 1 1 6rem;
+}
+.person b {
+  display: block;
+  font-size: 1.25rem;
+}
+.pill {
+  padding: 6px 12px;
+  border-radius: 20px;
+  background: var(--raised);
+  font-weight: 600;
+}
+.notice {
+  padding: 16px 20px;
+  border-radius: 20px;
+}
+.change {
+  width: 100%;
+  padding: 8px 12px;
+  border-radius: 12px;
+}
+.success {
+  background: var(--success-tint);
+  color: var(--success);
+}
+.warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
+button,
+a {
+  display: grid;
+  place-content: center;
+  min-height: 52px;
+  padding: 0 20px;
+  border: 1px solid var(--action);
+  border-radius: 20px;
+  background: var(--action);
+  color: var(--card);
+  font: inherit;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+a {
+  background: none;
+  color: var(--action);
+}
+button:active,
+a:active {
+  opacity: 0.7;
+}
+:focus-visible {
+  outline: 3px solid var(--action);
+  outline-offset: 2px;
+}
+.question {
+  display: grid;
+  gap: 12px;
+  text-align: center;
+}
+.figure {
+  font-size: 2.5rem;
+}
