@@ -24,6 +24,9 @@ export const routeOptionsSchema = z.array(
     polyline: z.string().describe("An encoded polyline at precision 5."),
     hasToll: z.boolean(),
     legs: z.array(figuresSchema),
+    offRoad: z
+      .array(z.object({ waypoint: z.int(), distanceM: z.int() }))
+      .describe("Waypoints that lie well away from where the route passes them."),
   }),
 );
 

@@ -1,5 +1,6 @@
 import { MapStore } from "../../services/maps/MapStore.js";
 import { Router } from "../../services/routing/Router.js";
+import placeRoutes from "./places.js";
 import routingRoutes from "./routing.js";
 
 /** Routing and search, on the map that is current when the server starts. */
@@ -12,4 +13,5 @@ export default async function mapRoutes(server, { config }) {
   });
 
   await server.register(routingRoutes, { router });
+  await server.register(placeRoutes, { directory: map?.directory });
 }

@@ -1,8 +1,14 @@
 import { ApiError } from "../../core/ApiError.js";
+import { refusals } from "../../schemas/errors.js";
 import { routeOptionsSchema, suggestedOrderSchema, tripSchema } from "../../schemas/routing.js";
 
 const RETRY_AFTER_SECONDS = 2;
-const BODY_LIMIT_BYTES = 16 * 1024;
+
+const REFUSALS = refusals({
+  400: "There are too few or too many waypoints, or a coordinate is out of range.",
+  422: "`off_map`, `no_route` or `too_far`, with the index of the `waypoint`; or `same_place`.",
+  503: "`busy`, with Retry-After; or `no_map` or `routing_unavailable`.",
+});
 
 /** Aborts when the client goes away before it has its answer. */
 function whileConnected(reply) {
@@ -20,8 +26,7 @@ export default async function routingRoutes(server, { router }) {
   });
 
   const options = (summary, answer) => ({
-    bodyLimit: BODY_LIMIT_BYTES,
-    schema: { summary, tags: ["routing"], body: tripSchema, response: { 200: answer } },
+    schema: { summary, body: tripSchema, response: { 200: answer, ...REFUSALS } },
   });
 
   server.post(

@@ -6,8 +6,9 @@ import { shareLock, tryLock } from "./fileLock.js";
 
 const LOCK_POLL_MS = 200;
 
-const remove = (target) => fs.rmSync(target, { recursive: true, force: true });
+const remove = (target) => fs.rmSync(target, { recursive: true, force: true, maxRetries: 3 });
 const entriesOf = (folder) => fs.readdirSync(folder).map((name) => path.join(folder, name));
+const isFolder = (target) => fs.statSync(target).isDirectory();
 const leaseOf = (directory) => path.join(directory, "in-use.lock");
 
 /**
@@ -18,11 +19,13 @@ export class MapStore {
   #root;
   #pointer;
   #builds;
+  #buildLock;
 
   constructor(dataDir) {
     this.#root = path.join(dataDir, "maps");
     this.#pointer = path.join(this.#root, "current.json");
     this.#builds = path.join(this.#root, "builds");
+    this.#buildLock = path.join(this.#root, "build.lock");
     this.regionsFolder = path.join(this.#root, "regions");
   }
 
@@ -41,7 +44,12 @@ export class MapStore {
   /** The current map, which no later build removes until its `release` is called. */
   open() {
     const map = this.current();
-    return map && { ...map, release: shareLock(leaseOf(map.directory)) };
+    if (!map) return undefined;
+    const release = shareLock(leaseOf(map.directory));
+    if (this.current().directory === map.directory) return { ...map, release };
+    // A build finished just now, and may be removing that folder.
+    release();
+    return this.open();
   }
 
   /** Runs `work` while no other build runs, and clears what any build left behind. */
@@ -49,16 +57,29 @@ export class MapStore {
     for (const folder of [this.#builds, this.regionsFolder]) {
       fs.mkdirSync(folder, { recursive: true });
     }
-    const lockFile = path.join(this.#root, "build.lock");
-    let release = tryLock(lockFile);
+    let release = tryLock(this.#buildLock);
     if (!release) onWait();
     while (!release) {
       await sleep(LOCK_POLL_MS);
-      release = tryLock(lockFile);
+      release = tryLock(this.#buildLock);
     }
+    const sweep = () => this.#sweep();
+    process.on("exit", sweep);
     try {
-      this.sweep();
-      return await work().finally(() => this.sweep());
+      sweep();
+      return await work().finally(sweep);
+    } finally {
+      process.off("exit", sweep);
+      release();
+    }
+  }
+
+  /** Clears what builds left behind, unless one is running. */
+  tidy() {
+    const release = tryLock(this.#buildLock);
+    if (!release) return;
+    try {
+      this.#sweep();
     } finally {
       release();
     }
@@ -71,9 +92,10 @@ export class MapStore {
   switchTo({ directory, regions }) {
     const record = {
       build: path.basename(directory),
-      regions: regions.map((region) => ({
-        ...region,
-        file: region.file && path.basename(region.file),
+      regions: regions.map(({ name, sample, file }) => ({
+        name,
+        sample,
+        file: file && path.basename(file),
       })),
     };
     const draft = `${this.#pointer}.new`;
@@ -82,13 +104,13 @@ export class MapStore {
   }
 
   /** Removes what neither the current map nor a running backend needs. */
-  sweep() {
+  #sweep() {
     const map = this.current();
     for (const file of entriesOf(this.regionsFolder)) {
       if (!map?.regions.some((region) => region.file === file)) remove(file);
     }
-    for (const directory of entriesOf(this.#builds)) {
-      if (directory === map?.directory || !fs.statSync(directory).isDirectory()) continue;
+    for (const directory of entriesOf(this.#builds).filter(isFolder)) {
+      if (directory === map?.directory) continue;
       const release = tryLock(leaseOf(directory));
       release?.();
       if (release) remove(directory);

@@ -22,7 +22,8 @@ const MILESTONES = [
 async function runTool(name, args, { cwd, onLine }) {
   const tool = spawn(toolPath(name), args, { cwd, stdio: ["ignore", "pipe", "pipe"] });
   const stop = () => tool.kill("SIGKILL");
-  process.once("exit", stop);
+  // First, so that nothing writes into the build's folder while that is removed.
+  process.prependListener("exit", stop);
   let lastLine = "";
   for (const input of [tool.stdout, tool.stderr]) {
     createInterface({ input }).on("line", (line) => {

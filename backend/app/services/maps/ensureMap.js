@@ -3,7 +3,7 @@ import { MapStore } from "./MapStore.js";
 /** Builds the Gothenburg sample, unless the data folder already has a map. */
 export async function ensureMap({ dataDir }) {
   const store = new MapStore(dataDir);
-  if (store.current()) return;
+  if (store.current()) return store.tidy();
 
   // Imported here, so that the usual start does not load the builders.
   const { buildMap } = await import("./buildMap.js");

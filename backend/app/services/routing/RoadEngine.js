@@ -9,7 +9,7 @@ import { loadValhalla, tilesFolder, valhallaConfig } from "./valhalla.js";
 export const ENGINE_THREADS = 3;
 
 /** A place farther than this from a road is off the map. */
-export const FARTHEST_ROAD_M = 1000;
+export const FARTHEST_ROAD_M = 500;
 
 // The binding finds each thread's state by its Actor's address and never frees it. An Actor that
 // was collected could pass its map on to the next one, so each is kept.

@@ -45,7 +45,7 @@ export async function suggestOrder(engine, { waypoints, roundTrip }, signal) {
   });
   const skipUnroutable = (error) => {
     if (!(error instanceof ApiError)) throw error;
-    return { distanceKm: Infinity };
+    return { distanceKm: Infinity, ferryKm: 0 };
   };
 
   const given = await measure([...waypoints.keys()]);
@@ -55,7 +55,10 @@ export async function suggestOrder(engine, { waypoints, roundTrip }, signal) {
 
   const orders = shortestOrders(await engine.distances(waypoints, signal), ORDERS_ROUTED);
   const measured = await Promise.all(orders.map((order) => measure(order).catch(skipUnroutable)));
-  const [best] = [given, ...measured].sort((first, second) => first.distanceKm - second.distanceKm);
+  // Driving less by sailing further is no shorter trip.
+  const [best] = [given, ...measured]
+    .filter((trip) => trip.distanceKm + trip.ferryKm <= given.distanceKm + given.ferryKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm);
   const savedKm = roundKm(given.distanceKm - best.distanceKm);
   if (savedKm < LEAST_SAVING_KM) return unchanged;
   return {

@@ -10,6 +10,7 @@ const DEFAULTS_FILE = new URL("valhallaDefaults.json", import.meta.url);
 
 const TILE_CACHE_BYTES_PER_THREAD = 256 * 2 ** 20;
 const RESERVED_LABELS = 200_000;
+const EQUATOR_KM = 40_075;
 
 export const LONGEST_LEG_KM = 5000;
 
@@ -17,8 +18,8 @@ export const LONGEST_LEG_KM = 5000;
 export async function loadValhalla() {
   try {
     return await import("@valhallajs/valhallajs");
-  } catch (cause) {
-    return { problem: `The routing engine does not run on this server (${PLATFORM}).`, cause };
+  } catch {
+    return { problem: `The routing engine does not run on this server (${PLATFORM}).` };
   }
 }
 
@@ -45,7 +46,7 @@ export function valhallaConfig(mapDirectory) {
   }
   Object.assign(config.service_limits.auto, {
     max_distance: LONGEST_LEG_KM * 1000,
-    max_matrix_distance: LONGEST_LEG_KM * 1000,
+    max_matrix_distance: EQUATOR_KM * 1000,
   });
   return config;
 }

@@ -1,0 +1,74 @@
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+import { addRegions } from "../../app/services/maps/addRegions.js";
+import { ensureMap } from "../../app/services/maps/ensureMap.js";
+
+const ROOT = fileURLToPath(new URL("../../..", import.meta.url));
+const CACHE = path.join(ROOT, ".cache", "maps");
+const KEPT_MS = 24 * 60 * 60 * 1000;
+const REAL_MAPS = ["andorra", "liechtenstein", "malta", "rhine-neckar"];
+
+/** The `skip` option for tests that need the real maps. */
+export const withoutRealData = !process.env.REAL_DATA_DIR && "REAL_DATA_DIR is not set";
+
+export const realMapFile = (name) =>
+  path.resolve(process.env.REAL_DATA_DIR, "maps", `${name}.osm.pbf`);
+
+const remove = (folder) => fs.rmSync(folder, { recursive: true, force: true });
+const temporaryFolders = [];
+process.on("exit", () => temporaryFolders.forEach(remove));
+
+/** An empty folder that lasts until this process ends. */
+export function temporaryFolder() {
+  temporaryFolders.push(fs.mkdtempSync(path.join(tmpdir(), "trip-maps-")));
+  return temporaryFolders.at(-1);
+}
+
+// Covers all that a build depends on: its code, its libraries and its input.
+function buildKey(extracts) {
+  const code = ["maps", "places", "routing"]
+    .map((name) => path.join(ROOT, "backend", "app", "services", name))
+    .flatMap((folder) => fs.readdirSync(folder, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .sort();
+  const hash = createHash("sha256").update(`${process.platform}/${process.arch}`);
+  for (const file of [...code, path.join(ROOT, "package-lock.json"), ...extracts]) {
+    hash.update(fs.readFileSync(file));
+  }
+  return hash.digest("hex").slice(0, 16);
+}
+
+function removeOldBuilds() {
+  for (const folder of fs.readdirSync(CACHE).map((name) => path.join(CACHE, name))) {
+    const lastUsed = fs.statSync(folder, { throwIfNoEntry: false })?.mtimeMs;
+    if (lastUsed < Date.now() - KEPT_MS) remove(folder);
+  }
+}
+
+// The builds take the map's own lock, so parallel processes wait for the first of them.
+async function dataDirWith(extracts) {
+  const cached = path.join(CACHE, buildKey(extracts));
+  const built = path.join(cached, "built");
+  fs.mkdirSync(cached, { recursive: true });
+  fs.utimesSync(cached, new Date(), new Date());
+  if (!fs.existsSync(built)) {
+    await ensureMap({ dataDir: cached });
+    if (extracts.length > 0) await addRegions({ dataDir: cached }, extracts);
+    fs.writeFileSync(built, "");
+    removeOldBuilds();
+  }
+  const dataDir = temporaryFolder();
+  fs.symlinkSync(path.join(cached, "maps"), path.join(dataDir, "maps"), "junction");
+  return dataDir;
+}
+
+/** A new DATA_DIR with the sample. Its map is shared with other tests, so add no region to it. */
+export const sampleDataDir = () => dataDirWith([]);
+
+/** Like `sampleDataDir`, with the four real maps beside the sample. */
+export const realDataDir = () => dataDirWith(REAL_MAPS.map(realMapFile));
