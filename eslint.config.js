@@ -35,7 +35,13 @@ const MISSING_IN_HERMES = [
 export default defineConfig([
   globalIgnores(["frontend/dist", "frontend/ios", "frontend/android", ".cache", "test-results"]),
   js.configs.recommended,
-  { rules: { eqeqeq: ["error", "smart"], "prefer-const": "error" } },
+  {
+    rules: {
+      eqeqeq: ["error", "smart"],
+      "prefer-const": "error",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+    },
+  },
   {
     files: ["backend/**", "scripts/**", "bench/**", "e2e/**", "domain/tests/**", "*.js"],
     languageOptions: { globals: globals.node },

@@ -31,3 +31,4 @@ export { energyWorking } from "./money/working.js";
 
 export * from "./share/index.js";
 export * from "./tracking/index.js";
+export * from "./trip/index.js";

@@ -1,0 +1,10 @@
+export * from "./newDraft.js";
+export * from "./paidMarks.js";
+export * from "./readDraft.js";
+export * from "./schemas.js";
+export { isBlank } from "./text.js";
+export { defaultTitle } from "./title.js";
+export { readOdometerPair, trackPosition } from "./tripDistance.js";
+export * from "./vehicleChoice.js";
+export * from "./vehicleForm.js";
+export * from "./waypoints.js";

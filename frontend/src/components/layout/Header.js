@@ -1,0 +1,40 @@
+import { View } from "react-native";
+
+import { column, scalable, space, themedStyles } from "../../theme";
+import AppText from "../ui/AppText";
+import RoundButton from "../ui/RoundButton";
+import Row from "../ui/Row";
+
+/** The flat blue band. `children` go under the title. */
+export default function Header({ title, eyebrow, onBack, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.band}>
+      <View style={styles.content}>
+        <Row style={styles.line}>
+          {onBack && (
+            <RoundButton variant="glass" icon="arrow-left" label="Back" onPress={onBack} />
+          )}
+          <View style={styles.words}>
+            {eyebrow && (
+              <AppText variant="small" tone="onHeaderSoft">
+                {eyebrow}
+              </AppText>
+            )}
+            <AppText variant="display" tone="onHeader" level={1}>
+              {title}
+            </AppText>
+          </View>
+        </Row>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  band: { backgroundColor: colors.header },
+  content: { ...column, gap: space.sm, paddingVertical: space.lg },
+  line: { gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(160) },
+}));

@@ -1,0 +1,57 @@
+import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { View } from "react-native";
+
+import { cardSurface, column, size, space, themedStyles } from "../../theme";
+import AppText from "../ui/AppText";
+import Icon from "../ui/Icon";
+import Tap from "../ui/Tap";
+
+const ICONS = { History: "clock-rotate-left", Vehicles: "car-side", Settings: "gear" };
+
+export default function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      role="navigation"
+      style={[styles.float, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map(({ key, name }, index) => {
+          const tone = index === state.index ? "action" : "muted";
+          return (
+            <Tap
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={index === state.index}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, index === state.index && styles.current]}
+            >
+              <Icon name={ICONS[name]} size={20} tone={tone} />
+              <AppText variant="tiny" tone={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
+                {name}
+              </AppText>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  float: {
+    ...column,
+    position: "absolute",
+    bottom: 0,
+    paddingHorizontal: space.md,
+    pointerEvents: "box-none",
+  },
+  bar: { ...cardSurface(colors), flexDirection: "row", minHeight: size.tabBar, padding: 6 },
+  tab: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: 22 },
+  current: { backgroundColor: colors.raised },
+  label: { textAlign: "center" },
+}));

@@ -1,0 +1,15 @@
+import { Text } from "react-native";
+
+import { type, useColors } from "../../theme";
+
+/** `variant` names a text style and `tone` a colour. `level` makes it a heading. */
+export default function AppText({ variant = "body", tone = "text", level, style, ...props }) {
+  const colors = useColors();
+  return (
+    <Text
+      {...(level && { role: "heading", "aria-level": level })}
+      style={[type[variant], { color: colors[tone] }, style]}
+      {...props}
+    />
+  );
+}

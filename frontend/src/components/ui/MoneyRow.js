@@ -1,0 +1,35 @@
+import { View } from "react-native";
+
+import { scalable, space, themedStyles } from "../../theme";
+import AppText from "./AppText";
+import Row from "./Row";
+
+/** A name at the left and an amount at the right, under a hairline. `children` go beneath. */
+export default function MoneyRow({ name, detail, amount, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Row accessible spread style={styles.line}>
+        <View style={styles.words}>
+          <AppText variant="strong">{name}</AppText>
+          {Boolean(detail) && (
+            <AppText variant="small" tone="secondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="strong" style={styles.amount}>
+          {amount}
+        </AppText>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
+  line: { alignItems: "flex-start" },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(120) },
+  amount: { marginLeft: "auto", maxWidth: "100%" },
+}));

@@ -1,0 +1,60 @@
+import { View } from "react-native";
+
+import { radius, space, themedStyles } from "../../theme";
+import AppText from "./AppText";
+import CheckMark from "./CheckMark";
+import Icon from "./Icon";
+import Tap from "./Tap";
+
+/** A tappable line of a list. Given `checked`, it is a radio button. */
+export default function OptionRow({
+  title,
+  detail,
+  icon,
+  checked,
+  lit,
+  aside,
+  children,
+  ...props
+}) {
+  const styles = useStyles();
+  const isRadio = checked !== undefined;
+  return (
+    <Tap
+      {...(isRadio && { role: "radio", "aria-checked": checked })}
+      style={[styles.row, (checked || lit) && styles.lit]}
+      {...props}
+    >
+      {isRadio && <CheckMark round checked={checked} />}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} />
+        </View>
+      )}
+      <View style={styles.words}>
+        <AppText variant="strong">{title}</AppText>
+        {Boolean(detail) && (
+          <AppText variant="small" tone="secondary">
+            {detail}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {aside}
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+  },
+  lit: { backgroundColor: colors.raised },
+  icon: { width: 20, alignItems: "center" },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,27 @@
+import { radius, size, themedStyles } from "../../theme";
+import Icon from "./Icon";
+import Tap from "./Tap";
+
+const INK = { plain: "secondary", glass: "onHeader", overMap: "onHeader" };
+
+/** An icon alone. `variant` is "plain", "glass" for the header, or "overMap". */
+export default function RoundButton({ label, icon, variant = "plain", style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Tap aria-label={label} style={[styles.button, styles[variant], style]} {...props}>
+      <Icon name={icon} tone={INK[variant]} />
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    width: size.target,
+    height: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+  },
+  glass: { backgroundColor: colors.glass, borderWidth: 1, borderColor: colors.glassEdge },
+  overMap: { backgroundColor: colors.scrim, borderWidth: 1, borderColor: colors.glassEdge },
+}));

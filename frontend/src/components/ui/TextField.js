@@ -1,0 +1,86 @@
+import { useId, useRef } from "react";
+import { TextInput, View } from "react-native";
+
+import { useVisibleError } from "../../hooks/useFormCheck";
+import { fieldSurface, size, space, themedStyles, type, useColors } from "../../theme";
+import AppText from "./AppText";
+import Button from "./Button";
+import ErrorText from "./ErrorText";
+import FieldLabel from "./FieldLabel";
+import Row from "./Row";
+
+/**
+ * `error` is anything with a `message`; an ambiguous number's `choices` become buttons. `suffix` is
+ * a unit or a control inside the field's right edge. `bare` leaves out the visible label.
+ */
+export default function TextField({ label, bare, error, hint, suffix, style, ref, ...input }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const noteId = useId();
+  const ownRef = useRef(null);
+  const inputRef = ref ?? ownRef;
+  const shownError = useVisibleError(error, input.value, inputRef);
+  const unit = typeof suffix === "string" ? suffix : null;
+
+  return (
+    <View style={[styles.field, style]}>
+      {!bare && <FieldLabel>{label}</FieldLabel>}
+      <View style={[styles.box, shownError && styles.invalid]}>
+        <TextInput
+          ref={inputRef}
+          aria-label={unit ? `${label}, ${unit}` : label}
+          aria-invalid={Boolean(shownError)}
+          aria-describedby={shownError || hint ? noteId : undefined}
+          autoComplete="off"
+          autoCorrect={false}
+          placeholderTextColor={colors.muted}
+          style={styles.input}
+          {...input}
+        />
+        {unit ? (
+          <AppText aria-hidden variant="small" tone="secondary" style={styles.unit}>
+            {unit}
+          </AppText>
+        ) : (
+          suffix
+        )}
+      </View>
+      <ErrorText id={noteId} message={shownError?.message} />
+      {shownError?.choices && (
+        <Row>
+          {shownError.choices.map(({ value, text }) => (
+            <Button
+              key={text}
+              variant="chip"
+              label={value}
+              onPress={() => input.onChangeText(text)}
+            />
+          ))}
+        </Row>
+      )}
+      {Boolean(hint) && !shownError && (
+        <AppText id={noteId} variant="small" tone="secondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: 6 },
+  box: { ...fieldSurface(colors), flexDirection: "row", alignItems: "center" },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: size.target,
+    minHeight: size.field - 2,
+    paddingHorizontal: space.sm,
+    borderRadius: fieldSurface(colors).borderRadius,
+    color: colors.text,
+    // A line height makes iOS set a single line of input too low.
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+  },
+  unit: { maxWidth: "55%", paddingLeft: space.xxs, paddingRight: space.sm },
+}));

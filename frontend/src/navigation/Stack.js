@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useReducedMotion } from "../hooks/useReducedMotion";
+import CostsScreen from "../screens/CostsScreen";
+import CurrencyScreen from "../screens/CurrencyScreen";
+import NearbyPricesScreen from "../screens/NearbyPricesScreen";
+import ParticipantsScreen from "../screens/ParticipantsScreen";
+import PaywallScreen from "../screens/PaywallScreen";
+import PlanTripScreen from "../screens/PlanTripScreen";
+import TrackDriveScreen from "../screens/TrackDriveScreen";
+import TripResultScreen from "../screens/TripResultScreen";
+import VehicleEditScreen from "../screens/VehicleEditScreen";
+import Tabs from "./Tabs";
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+export default function Stack() {
+  const animation = useReducedMotion() ? "none" : "default";
+  return (
+    <Navigator screenOptions={{ headerShown: false, animation }}>
+      <Screen name="Tabs" component={Tabs} />
+      <Screen name="PlanTrip" component={PlanTripScreen} options={{ title: "Route" }} />
+      <Screen name="Costs" component={CostsScreen} />
+      <Screen name="Participants" component={ParticipantsScreen} />
+      <Screen name="TripResult" component={TripResultScreen} options={{ title: "Trip" }} />
+      <Screen name="TrackDrive" component={TrackDriveScreen} options={{ title: "Track drive" }} />
+      <Screen name="NearbyPrices" component={NearbyPricesScreen} options={{ title: "Prices" }} />
+      <Screen name="VehicleEdit" component={VehicleEditScreen} options={{ title: "Vehicle" }} />
+      <Screen name="Currency" component={CurrencyScreen} />
+      <Screen name="Paywall" component={PaywallScreen} options={{ title: "Pro" }} />
+    </Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import { Platform } from "react-native";
+
+/** Gives each screen an address on the web, so that reload and the back button work. */
+export const linking = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: { History: "", Vehicles: "app/vehicles", Settings: "app/settings" } },
+      PlanTrip: "app/plan/:draftId",
+      Costs: "app/costs/:draftId",
+      Participants: "app/people/:draftId",
+      TrackDrive: "app/track/:draftId",
+      NearbyPrices: "app/prices/:draftId",
+      TripResult: "app/trip/:tripId",
+      VehicleEdit: "app/vehicle/:vehicleId?",
+      Currency: "app/currency",
+      Paywall: "app/pro",
+    },
+  },
+};

@@ -1,0 +1,61 @@
+import { Platform } from "react-native";
+
+const TIMEOUT_MS = 10_000;
+
+/** Empty on the web, where the backend serves the app itself. */
+export const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? "").replace(/\/+$/, "");
+
+/** A call that failed. `code` is the backend's, or "offline", "timeout" or "no_backend". */
+export class BackendError extends Error {
+  constructor({ code, message, waypoint }, status) {
+    super(message);
+    Object.assign(this, { name: "BackendError", code, status, waypoint });
+  }
+
+  /** Whether the same call could work a moment later. */
+  get isPassing() {
+    return !this.status || this.status === 429 || this.status >= 500;
+  }
+}
+
+const NO_BACKEND = { code: "no_backend", message: "This build has no server address set." };
+const OFFLINE = { code: "offline", message: "No connection. The server cannot be reached." };
+const TIMEOUT = { code: "timeout", message: "No connection. The server took too long to answer." };
+
+/** A proxy or a Wi-Fi sign-in page may answer in the backend's place, and not in JSON. */
+function readAnswer(response, text) {
+  const { ok, status } = response;
+  const isJson = response.headers.get("content-type")?.includes("json");
+  const data = isJson && text ? JSON.parse(text) : null;
+  if (ok && (data || !text)) return { data, headers: response.headers };
+  if (data?.error) throw new BackendError(data.error, status);
+  throw new BackendError(OFFLINE);
+}
+
+/** The app's only way to the network. Resolves to `{ data, headers }`. */
+export async function callBackend(path, { method = "GET", query, body, token, signal } = {}) {
+  if (!API_URL && Platform.OS !== "web") throw new BackendError(NO_BACKEND);
+
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, TIMEOUT_MS);
+  signal?.addEventListener("abort", abort);
+  try {
+    const response = await fetch(API_URL + path + (query ? `?${new URLSearchParams(query)}` : ""), {
+      method,
+      headers: {
+        ...(body && { "Content-Type": "application/json" }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
+      body: body && JSON.stringify(body),
+      signal: controller.signal,
+    });
+    return readAnswer(response, await response.text());
+  } catch (error) {
+    if (error instanceof BackendError || signal?.aborted) throw error;
+    throw new BackendError(controller.signal.aborted ? TIMEOUT : OFFLINE);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abort);
+  }
+}

@@ -1,0 +1,71 @@
+// How figures are written. Nothing here computes an amount.
+import {
+  CONSUMPTION_UNITS,
+  ENERGY_UNITS,
+  fixDistance,
+  minorDigits,
+  toTypedNumber,
+} from "@tripcost/domain";
+
+import { deviceLocale } from "./locale";
+
+export const ENERGY_LABELS = {
+  petrol: "Petrol",
+  diesel: "Diesel",
+  lpg: "LPG",
+  electric: "Electric",
+};
+
+export const EXTRA_LABELS = { toll: "Toll", parking: "Parking", other: "Other" };
+
+// Making a formatter costs far more than using one.
+const formatters = new Map();
+function formatter(Format, options) {
+  const key = JSON.stringify(options);
+  if (!formatters.has(key)) formatters.set(key, new Format(deviceLocale().languageTag, options));
+  return formatters.get(key);
+}
+
+const decimalsIn = (decimal) => String(decimal).split(".")[1]?.length ?? 0;
+const exactly = (places) => ({ minimumFractionDigits: places, maximumFractionDigits: places });
+
+/** Decimal text in the device's notation, with every decimal kept. */
+export function showNumber(decimal) {
+  return formatter(Intl.NumberFormat, exactly(decimalsIn(decimal))).format(decimal);
+}
+
+/** An amount or a unit price, with its currency's sign. */
+export function showMoney(amount, currency) {
+  const places = Math.max(minorDigits(currency), decimalsIn(amount));
+  const options = { style: "currency", currency, ...exactly(places) };
+  return formatter(Intl.NumberFormat, options).format(amount);
+}
+
+/** Decimal text as it would be typed on this device, for filling in a field. */
+export const showTyped = (decimal) =>
+  toTypedNumber(decimal).replace(".", deviceLocale().decimalSeparator === "," ? "," : ".");
+
+export const showDistance = ({ value, unit }) => `${showNumber(value)} ${unit}`;
+
+export const showKm = (kilometres, unit) => showDistance(fixDistance(kilometres, unit));
+
+export const showConsumption = ({ value, unit }) =>
+  `${showNumber(value)} ${CONSUMPTION_UNITS[unit].label}`;
+
+export const showPrice = ({ value, unit }, currency) =>
+  `${showMoney(value, currency)} per ${ENERGY_UNITS[unit].name}`;
+
+export function showDuration(minutes) {
+  const whole = Math.round(minutes);
+  const hours = Math.floor(whole / 60);
+  if (hours === 0) return `${whole} min`;
+  return whole % 60 === 0 ? `${hours} h` : `${hours} h ${whole % 60} min`;
+}
+
+export function showDate(date) {
+  const options = { day: "numeric", month: "short", year: "numeric" };
+  return formatter(Intl.DateTimeFormat, options).format(date);
+}
+
+export const showCount = (count, one, many = `${one}s`) =>
+  `${showNumber(count)} ${count === 1 ? one : many}`;

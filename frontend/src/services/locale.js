@@ -1,0 +1,9 @@
+import { getLocales } from "expo-localization";
+
+export const deviceLocale = () => getLocales()[0];
+
+/** A browser may name only a language ("de"), and then its usual region stands in. */
+export function deviceRegion() {
+  const { regionCode, languageTag } = deviceLocale();
+  return regionCode ?? (Intl.Locale && new Intl.Locale(languageTag).maximize().region);
+}

@@ -1,0 +1,5 @@
+export default function driveReducer(state = null) {
+  return state;
+}
+
+export const loadDrive = () => async () => {};

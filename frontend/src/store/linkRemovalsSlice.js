@@ -1,0 +1,5 @@
+export default function linkRemovalsReducer(state = []) {
+  return state;
+}
+
+export const loadLinkRemovals = () => async () => {};

@@ -1,0 +1,47 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { currencyOfRegion, settingsSchema, unitsOfRegion } from "@tripcost/domain";
+
+import { deviceRegion } from "../services/locale";
+import { readRecord, writeRecord } from "../services/storage/records";
+import { inTurn } from "./inTurn";
+
+const KEY = "settings";
+const NO_DEFAULT_PRICES = { defaultFuelPrice: null, defaultKwhPrice: null };
+
+function regionDefaults() {
+  const region = deviceRegion();
+  const units = unitsOfRegion(region);
+  return {
+    currency: currencyOfRegion(region),
+    distanceUnit: units.distance,
+    fuelUnit: units.fuel,
+    electricUnit: units.electric,
+    fuelPriceUnit: units.fuelPrice,
+    ...NO_DEFAULT_PRICES,
+    theme: "system",
+  };
+}
+
+const slice = createSlice({
+  name: "settings",
+  initialState: regionDefaults,
+  reducers: { replaced: (_, { payload }) => payload },
+});
+
+export default slice.reducer;
+
+export const selectSettings = (state) => state.settings;
+
+export const loadSettings = () => async (dispatch) => {
+  const stored = await readRecord(KEY, settingsSchema);
+  if (stored) dispatch(slice.actions.replaced(stored));
+};
+
+export const changeSettings = (changes) => (dispatch, getState) =>
+  inTurn(async () => {
+    const current = selectSettings(getState());
+    const isNewCurrency = changes.currency && changes.currency !== current.currency;
+    const settings = { ...current, ...changes, ...(isNewCurrency && NO_DEFAULT_PRICES) };
+    await writeRecord(KEY, settings);
+    dispatch(slice.actions.replaced(settings));
+  });

@@ -1,0 +1,96 @@
+import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { tripFromDraft } from "@tripcost/domain";
+
+import { storedTrips } from "../services/storage/collections";
+import { inTurn } from "./inTurn";
+
+const FIRST_SCREENFUL = 8;
+const BATCH = 250;
+const FIRST_PAINT_MS = 150;
+
+const slice = createSlice({
+  name: "trips",
+  initialState: { byId: {}, count: 0, isComplete: false },
+  reducers: {
+    counted(state, { payload }) {
+      state.count = payload;
+    },
+    batchLoaded(state, { payload }) {
+      for (const trip of payload) state.byId[trip.id] ??= trip;
+    },
+    allLoaded(state) {
+      state.isComplete = true;
+    },
+    saved(state, { payload }) {
+      state.byId[payload.id] = payload;
+    },
+    removed(state, { payload }) {
+      delete state.byId[payload];
+    },
+  },
+});
+
+export default slice.reducer;
+
+const descending = (first, second) => Number(first < second) - Number(first > second);
+const selectById = (state) => state.trips.byId;
+
+export const selectTrip = (state, id) => state.trips.byId[id];
+
+export const selectAreTripsLoaded = (state) => state.trips.isComplete;
+
+/** Newest first by when they were entered. */
+export const selectTripsByEntry = createSelector(selectById, (byId) =>
+  Object.values(byId).sort((first, second) => descending(first.createdAt, second.createdAt)),
+);
+
+/** Newest first by their date. */
+export const selectTrips = createSelector(selectTripsByEntry, (trips) =>
+  [...trips].sort((first, second) => descending(first.date, second.date)),
+);
+
+export const selectTripCount = (state) =>
+  state.trips.isComplete ? selectTrips(state).length : state.trips.count;
+
+const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
+
+/** Loads enough to fill the screen, and resolves to a function that loads the rest. */
+export const loadNewestTrips = () => async (dispatch) => {
+  const keys = (await storedTrips.keys()).reverse();
+  const loadNext = async (count) => {
+    dispatch(slice.actions.batchLoaded(await storedTrips.readMany(keys.splice(0, count))));
+    if (keys.length === 0) dispatch(slice.actions.allLoaded());
+  };
+  dispatch(slice.actions.counted(keys.length));
+  await loadNext(FIRST_SCREENFUL);
+
+  return async function loadOlderTrips() {
+    for (let wait = FIRST_PAINT_MS; keys.length > 0; wait = 0) {
+      await pause(wait);
+      await loadNext(BATCH);
+    }
+  };
+};
+
+// Changes start from the stored record, which another browser tab may have written since.
+async function rewrite(dispatch, id, change) {
+  const trip = change(await storedTrips.read(id));
+  if (!trip) return;
+  await storedTrips.write(trip);
+  dispatch(slice.actions.saved(trip));
+}
+
+export const saveTrip = (draft) => (dispatch) =>
+  inTurn(() =>
+    rewrite(dispatch, draft.id, (previous) => tripFromDraft(draft, { previous, now: new Date() })),
+  );
+
+/** Stores `change(trip)`. A trip that has been deleted meanwhile stays deleted. */
+export const changeTrip = (id, change) => (dispatch) =>
+  inTurn(() => rewrite(dispatch, id, (trip) => trip && change(trip)));
+
+export const removeStoredTrip = (id) => (dispatch) =>
+  inTurn(async () => {
+    await storedTrips.remove(id);
+    dispatch(slice.actions.removed(id));
+  });

@@ -1,0 +1,14 @@
+const sheet = document.head.appendChild(document.createElement("style"));
+
+/** Makes what the browser draws (scroll bars, pickers, the focus ring) follow the app's theme. */
+export function applySystemChrome({ scheme, colors }) {
+  // Two tones, so that the ring shows on the blue header as well as on a card.
+  sheet.textContent = `
+    :root { color-scheme: ${scheme}; }
+    html, body { background: ${colors.page}; }
+    :focus-visible {
+      outline: 2px solid ${colors.action} !important;
+      outline-offset: 2px;
+      box-shadow: 0 0 0 2px ${colors.card} !important;
+    }`;
+}
