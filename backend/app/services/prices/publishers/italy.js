@@ -13,20 +13,19 @@ const FUEL_NAMES = new Map([
 const PRICE_COLUMNS = ["idImpianto", "descCarburante", "prezzo", "isSelf", "dtComu"];
 const STATION_COLUMNS = [
   "idImpianto",
-  "Gestore",
   "Bandiera",
-  "Tipo Impianto",
-  "Nome Impianto",
   "Indirizzo",
   "Comune",
-  "Provincia",
   "Latitudine",
   "Longitudine",
 ];
-const HEADER_START = /^[" ]*idImpianto[" ]*([|;\t])/im;
-// A line break, a whole time, or a latitude and a longitude that is good to 100 m.
-const WHOLE_END = /([\r\n]|\d:\d\d:\d\d|[.,]\d+"?[|;\t]"?\d+[.,]\d{3,})["\s]*$/;
+const HEADER_LINE = /^.*\bidImpianto\b.*$/im;
 const STATION_TYPE = /^(auto)?stradale$|^altro$/i;
+// The files end without a line break. A longitude with three decimals is good to 100 m.
+const WHOLE_LAST_CELL = new Map([
+  ["dtcomu", /:\d\d:\d\d$/],
+  ["longitudine", /[.,]\d{3,}$/],
+]);
 
 // Whole files have about 10% of stations without prices and no prices without a station.
 const MOST_UNPRICED_SHARE = 0.25;
@@ -36,62 +35,76 @@ const unquote = (cell) => cell.trim().replace(/^"(.*)"$/, "$1");
 
 function readTable(bytes) {
   const text = decodeText(bytes);
-  const start = HEADER_START.exec(text);
-  if (!start) throw new InputError('No header starts with "idImpianto" and then "|" or ";".');
-  if (!WHOLE_END.test(text.slice(-100))) throw new InputError("One of the files is cut short.");
-  // The files hold unbalanced quotes, so a quote cannot be allowed to span cells.
-  const [header, ...rows] = parse(text.slice(start.index), {
-    delimiter: start[1],
+  const headerLine = HEADER_LINE.exec(text);
+  const delimiter = headerLine && /[|;\t]/.exec(headerLine[0])?.[0];
+  if (!delimiter) throw new InputError('A file has no header with "idImpianto", split by | or ;.');
+  const [names, ...rows] = parse(text.slice(headerLine.index), {
+    delimiter,
     record_delimiter: ["\r\n", "\n", "\r"],
+    // The files hold unbalanced quotes, which would swallow the rows after them.
     quote: false,
     relax_column_count: true,
   })
     .map((row) => row.map(unquote))
     .filter((row) => row.some(Boolean));
-  const width = header.findLastIndex(Boolean) + 1;
-  return {
-    columns: header.slice(0, width).join().toLowerCase(),
-    padding: header.length - width,
-    rows,
-  };
+  const header = names.map((name) => name.toLowerCase());
+
+  const last = rows.at(-1) ?? [];
+  const isWhole =
+    /[\r\n]$/.test(text.slice(-1)) ||
+    (last.length >= header.length &&
+      WHOLE_LAST_CELL.get(header.at(-1))?.test(last.at(-1)) !== false);
+  if (!isWhole) throw new InputError("One of the files is cut short.");
+  return { header, rows };
 }
 
+/** The rows of the table that has these columns, and where each column is. */
 function findTable(tables, columns, name) {
-  const table = tables.find((candidate) => candidate.columns === columns.join().toLowerCase());
-  if (table) return table;
+  for (const { header, rows } of tables) {
+    const places = columns.map((column) => header.indexOf(column.toLowerCase()));
+    if (!places.includes(-1)) return { rows, places, width: header.length };
+  }
   throw new InputError(`Neither file is the ${name}, with the columns ${columns.join(", ")}.`);
 }
 
 /** Operators' and stations' names hold stray separators, so the place is read from the end. */
-function toStation(row, padding) {
-  const [street, town, , lat, lng] = row.slice(-5 - padding);
-  const typeAt = row.findIndex((cell, index) => index >= 3 && STATION_TYPE.test(cell));
-  return {
-    id: row[0],
-    brand: row[Math.max(2, typeAt - 1)],
-    street,
-    town,
-    lat: Number(readDecimal(lat)),
-    lng: Number(readDecimal(lng)),
-  };
+function toStations({ rows, places: [idAt, brandAt, ...placesFromEnd], width }) {
+  return rows.map((row) => {
+    const strays = Math.max(0, row.length - width);
+    const [street, town, lat, lng] = placesFromEnd.map((place) => row[place + strays]);
+    const typeAt = strays ? row.findIndex((cell) => STATION_TYPE.test(cell)) : -1;
+    return {
+      id: row[idAt],
+      brand: row[Math.max(brandAt, typeAt - 1)],
+      street,
+      town,
+      lat: Number(readDecimal(lat)),
+      lng: Number(readDecimal(lng)),
+    };
+  });
 }
 
-function toOffers([stationId, name, price, isSelf, time]) {
-  const fuel = FUEL_NAMES.get(name?.toLowerCase());
-  return fuel ? [{ stationId, fuel, rank: isSelf === "1" ? 0 : 1, price, time }] : [];
+function toOffers({ rows, places }) {
+  return rows.flatMap((row) => {
+    const [stationId, name, price, isSelf, time] = places.map((place) => row[place]);
+    const fuel = FUEL_NAMES.get(name?.toLowerCase());
+    return fuel ? [{ stationId, fuel, rank: isSelf === "1" ? 0 : 1, price, time }] : [];
+  });
 }
 
 /** A file cut at the end of a line looks whole, but no longer matches the other. */
-function refuseIfUnmatched(stationRows, priceRows) {
-  const [listed, priced] = [stationRows, priceRows].map((rows) => new Set(rows.map(([id]) => id)));
+function refuseIfUnmatched(...tables) {
+  const [listed, priced] = tables.map(
+    ({ rows, places: [idAt] }) => new Set(rows.map((row) => row[idAt])),
+  );
   const missingFrom = (ids, others) => [...ids].filter((id) => !others.has(id)).length;
   const unpriced = missingFrom(listed, priced);
   if (unpriced > Math.ceil(listed.size * MOST_UNPRICED_SHARE)) {
-    throw new InputError(`The price list seems cut short: ${unpriced} stations are not in it.`);
+    throw new InputError(`${unpriced} stations are not in the price list. It may be cut short.`);
   }
   const unlisted = missingFrom(priced, listed);
   if (unlisted > Math.ceil(priced.size * MOST_UNLISTED_SHARE)) {
-    throw new InputError(`The station list seems cut short: ${unlisted} stations are not in it.`);
+    throw new InputError(`${unlisted} stations are not in the station list. It may be cut short.`);
   }
 }
 
@@ -99,11 +112,8 @@ function read(files) {
   const tables = files.map(readTable);
   const stations = findTable(tables, STATION_COLUMNS, "station list");
   const prices = findTable(tables, PRICE_COLUMNS, "price list");
-  refuseIfUnmatched(stations.rows, prices.rows);
-  return {
-    stations: stations.rows.map((row) => toStation(row, stations.padding)),
-    offers: prices.rows.flatMap(toOffers),
-  };
+  refuseIfUnmatched(stations, prices);
+  return { stations: toStations(stations), offers: toOffers(prices) };
 }
 
 export const italy = {
