@@ -10,6 +10,8 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const isSqlite = (db) => db.client.dialect === "sqlite3";
 
 function prepareSqlite(connection, done) {
+  // No larger than the spacer in the shares table, which each link pays for.
+  connection.pragma("page_size = 1024");
   connection.pragma("journal_mode = WAL");
   // A commit is on the disk before it is answered.
   connection.pragma("synchronous = FULL");

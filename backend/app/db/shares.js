@@ -1,4 +1,6 @@
-const ERASED = { token_hash: null, expires_at: null, payload: null, payments: null, drawing: null };
+const CONTENT = ["expires_at", "token_hash", "payload", "payments", "drawing"];
+const READ = ["id", ...CONTENT];
+const ERASED = Object.fromEntries([...CONTENT, "spacer"].map((column) => [column, null]));
 
 function fromRow(row) {
   return (
@@ -18,7 +20,7 @@ const asJsonColumns = (content) =>
   Object.fromEntries(Object.entries(content).map(([key, value]) => [key, JSON.stringify(value)]));
 
 export async function findShare(db, id) {
-  return fromRow(await db("shares").where({ id }).first());
+  return fromRow(await db("shares").where({ id }).first(READ));
 }
 
 /** Stores a link with its `payload`, `payments` and `drawing`. False if the id is taken. */
@@ -41,7 +43,7 @@ export function changeShare(db, id, change) {
     // A write that changes nothing takes the lock on both databases. SQLite has no FOR UPDATE.
     const [locked] = await row()
       .update({ token_hash: db.ref("token_hash") })
-      .returning("*");
+      .returning(READ);
     const share = fromRow(locked);
     const content = change(share);
     await row().update(asJsonColumns(content));

@@ -100,6 +100,9 @@ header .caption {
   background: var(--card);
   box-shadow: 0 6px 18px #19396f14;
 }
+li form {
+  margin-left: auto;
+}
 .summary {
   padding: 0;
   overflow: hidden;
@@ -162,6 +165,7 @@ li + li {
 .person b {
   display: block;
   font-size: 1.25rem;
+  white-space: nowrap;
 }
 .pill {
   padding: 6px 12px;
@@ -219,5 +223,5 @@ a:active {
   text-align: center;
 }
 .figure {
-  font-size: 2.5rem;
+  font-size: clamp(1.5rem, 8vw, 2.5rem);
 }

@@ -43,7 +43,6 @@ export default async function sharePageRoutes(server, { config, db }) {
   };
 
   await server.register(fastifyFormbody);
-  server.setNotFoundHandler(refuseUnknownPath);
   server.setErrorHandler((error, request, reply) => {
     const { statusCode } = toApiError(error, request);
     return sendPage(reply.code(statusCode), problemPage(statusCode));
@@ -70,6 +69,8 @@ export default async function sharePageRoutes(server, { config, db }) {
       return sendPage(reply, confirmPage(share, pathOf(share), line));
     }),
   );
+
+  server.get("/*", { schema: { hide: true } }, refuseUnknownPath);
 
   server.post(
     "/:id",

@@ -1,0 +1,95 @@
+import assert from "node:assert/strict";
+import { readFile, readdir } from "node:fs/promises";
+import path from "node:path";
+import { describe, test } from "node:test";
+import { setImmediate as nextTurn } from "node:timers/promises";
+
+import { startExpirySweep } from "../app/services/shares/expiry.js";
+import { backendForSuite, describeOnEachDatabase } from "./support/server.js";
+import { TRIP, ageLink, crowdedTrip, shareClient } from "./support/shares.js";
+
+const valuesStored = async (db, { id }) =>
+  Object.values(await db("shares").where({ id }).first()).filter((value) => value !== null);
+
+async function eventually(condition) {
+  const deadline = performance.now() + 20_000;
+  while (!(await condition())) {
+    assert.ok(performance.now() < deadline, "It never happened.");
+    await nextTurn();
+  }
+}
+
+describeOnEachDatabase("expiry", (backend) => {
+  const api = shareClient(backend);
+
+  test("a link works for seven days, then answers 410 with only its id kept", async () => {
+    const link = await api.newLink();
+    await ageLink(backend.db, link, 6);
+    assert.equal((await api.claim(link, "ben")).status, 200);
+
+    await ageLink(backend.db, link, 1);
+    for (let round = 0; round < 2; round++) {
+      assert.equal((await api.claim(link, "ann")).status, 410);
+      assert.equal((await api.update(link, TRIP)).status, 410);
+      assert.equal((await api.read(link)).status, 410);
+      assert.deepEqual(await valuesStored(backend.db, link), [link.id]);
+    }
+  });
+
+  test("only its own token deletes an expired link", async () => {
+    const [link, other] = [await api.newLink(), await api.newLink()];
+    await ageLink(backend.db, link, 8);
+    await api.read(link);
+    assert.equal((await api.remove({ ...other, id: link.id })).status, 403);
+    assert.equal((await api.remove(link)).status, 204);
+    assert.equal((await api.read(link)).status, 404);
+  });
+
+  test("the sweep erases links that nobody opens, and no others", async (t) => {
+    t.mock.timers.enable({ apis: ["setInterval"] });
+    const [expiring, live] = [await api.newLink(), await api.newLink()];
+    t.after(startExpirySweep(backend.db, backend.server.log));
+    await ageLink(backend.db, expiring, 8);
+    await eventually(async () => {
+      t.mock.timers.tick(60_000);
+      return (await valuesStored(backend.db, expiring)).length === 1;
+    });
+    assert.deepEqual((await api.read(live)).body.payload, TRIP);
+  });
+});
+
+describe("SQLite's files", () => {
+  const backend = backendForSuite();
+  const api = shareClient(backend);
+
+  async function titlesInFiles() {
+    const names = (await readdir(backend.config.dataDir)).filter((name) => /sqlite/.test(name));
+    const files = names.map((name) => readFile(path.join(backend.config.dataDir, name), "latin1"));
+    return new Set((await Promise.all(files)).join().match(/Journey \d+\./g));
+  }
+
+  test("hold nothing of expired or deleted links after a sweep", async (t) => {
+    // Rows of many sizes that grow and shrink make SQLite move them between pages.
+    const links = [];
+    for (let index = 0; index < 600; index++) {
+      const trip = { ...crowdedTrip(1 + ((index * 7) % 12)), title: `Journey ${index}.` };
+      links.push({ ...(await api.newLink(trip)), title: trip.title });
+    }
+    const kept = [];
+    for (const [index, link] of links.entries()) {
+      await api.claim(links[(index * 31) % links.length], "p0");
+      if (index % 4 === 0) kept.push(link.title);
+      else if (index % 4 === 1) await api.remove(link);
+      else await ageLink(backend.db, link, 8);
+    }
+    assert.ok((await titlesInFiles()).size > kept.length);
+
+    const stop = startExpirySweep(backend.db, backend.server.log);
+    t.after(stop);
+    await eventually(
+      async () => (await backend.db("shares").whereNotNull("payload")).length === kept.length,
+    );
+    await stop();
+    assert.deepEqual(await titlesInFiles(), new Set(kept));
+  });
+});
