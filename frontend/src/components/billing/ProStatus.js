@@ -1,3 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { LIMITS } from "@tripcost/domain";
+import { useSelector } from "react-redux";
+
+import { useAction } from "../../hooks/useAction";
+import { restorePro, selectIsPro, selectIsTestPurchase } from "../../store/entitlementSlice";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Notice from "../ui/Notice";
+import Pill from "../ui/Pill";
+import BillingOutcome from "./BillingOutcome";
+
 export default function ProStatus() {
-  return null;
+  const navigation = useNavigation();
+  const isPro = useSelector(selectIsPro);
+  const isTest = useSelector(selectIsTestPurchase);
+  const restore = useAction(restorePro);
+  const isOutdated = restore.data && restore.data.isPro !== isPro;
+  return (
+    <Card
+      title="Your plan"
+      aside={<Pill label={isPro ? "Pro" : "Free"} tone={isPro ? "accent" : "neutral"} />}
+    >
+      <AppText variant="small" tone="secondary">
+        {isPro
+          ? "Drive tracking, nearby fuel prices and unlimited vehicles are on."
+          : `Plan, split and share any number of trips, with ${LIMITS.freeVehicles} saved vehicles.`}
+        {isTest && " This is a test purchase."}
+      </AppText>
+      <Button
+        variant={isPro ? "secondary" : "primary"}
+        label="See what Pro gives"
+        onPress={() => navigation.navigate("Paywall")}
+      />
+      <Button
+        variant="secondary"
+        label="Restore purchases"
+        busy={restore.isPending}
+        onPress={restore.mutate}
+      />
+      {!isOutdated && <BillingOutcome action={restore} />}
+      {isPro && restore.data?.isPro && <Notice tone="success" message="Pro is restored." />}
+    </Card>
+  );
 }

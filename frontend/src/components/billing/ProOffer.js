@@ -1,0 +1,67 @@
+import { useQuery } from "@tanstack/react-query";
+import { StyleSheet, View } from "react-native";
+
+import { useAction } from "../../hooks/useAction";
+import { billing } from "../../services/billing";
+import { buyPro, restorePro } from "../../store/entitlementSlice";
+import { scalable } from "../../theme";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import Row from "../ui/Row";
+import Waiting from "../ui/Waiting";
+import BillingOutcome from "./BillingOutcome";
+
+function Price({ product: { data, error, isFetching, refetch } }) {
+  if (data) {
+    return (
+      <View>
+        <AppText variant="heading">{data.price}</AppText>
+        <AppText variant="small" tone="secondary">
+          {data.terms}
+        </AppText>
+      </View>
+    );
+  }
+  if (isFetching) return <Waiting label="Getting the price…" />;
+  return (
+    <Notice tone="danger" message={error?.message}>
+      <Button variant="link" label="Retry" onPress={refetch} />
+    </Notice>
+  );
+}
+
+/** The store's price, with Buy and Restore. */
+export default function ProOffer() {
+  const product = useQuery({ queryKey: ["proProduct"], queryFn: billing.getProduct });
+  const buy = useAction(buyPro);
+  const restore = useAction(restorePro);
+  return (
+    <>
+      <BillingOutcome action={restore.submittedAt > buy.submittedAt ? restore : buy} />
+      <Price product={product} />
+      <Row>
+        <Button
+          label="Buy Pro"
+          busy={buy.isPending}
+          disabled={!product.data || restore.isPending}
+          onPress={buy.mutate}
+          style={styles.buy}
+        />
+        <Button
+          variant="secondary"
+          label="Restore"
+          busy={restore.isPending}
+          disabled={buy.isPending}
+          onPress={restore.mutate}
+          style={styles.restore}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buy: { flexGrow: 3, flexBasis: scalable(130) },
+  restore: { flexGrow: 1, flexBasis: scalable(130) },
+});

@@ -1,0 +1,17 @@
+import { requireOptionalNativeModule } from "expo";
+
+import { storeBilling } from "./storeBilling";
+
+// Expo Go has no store module, and until a product is named there is nothing to buy.
+const canTryStore = () =>
+  Boolean(process.env.EXPO_PUBLIC_PRO_PRODUCT_ID && requireOptionalNativeModule("ExpoIap"));
+
+/**
+ * - `getProduct()` resolves to `{ id, price, terms }`.
+ * - `buy()` and `restore()` resolve to the entitlement, or reject with a message fit to show.
+ * - `honours(entitlement)` says whether a stored entitlement counts.
+ * - `watch({ hasPro, onChange })` reports what changes outside the app.
+ */
+export const billing =
+  // A `require` behind `__DEV__` is dropped from release bundles, and an `import` is not.
+  __DEV__ && !canTryStore() ? require("./localBilling").localBilling : storeBilling;

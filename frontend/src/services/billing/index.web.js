@@ -1,0 +1,1 @@
+export { localBilling as billing } from "./localBilling";

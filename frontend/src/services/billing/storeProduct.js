@@ -1,0 +1,45 @@
+import { fetchProducts } from "expo-iap";
+
+import { BillingError } from "./BillingError";
+import { PRODUCT_ID } from "./entitlement";
+
+const PERIOD_UNITS = { D: "day", W: "week", M: "month", Y: "year" };
+
+function renewalTerms(count, unit) {
+  const period = Number(count) === 1 ? unit : `${count} ${unit}s`;
+  return `Renews every ${period} until you cancel it in your store account.`;
+}
+
+// Play sells a subscription through an offer, whose last phase is the price that recurs.
+function playSubscription({ subscriptionOffers: [offer] }) {
+  const phase = offer.pricingPhasesAndroid.pricingPhaseList.at(-1);
+  const [, count, unit] = /^P(\d+)([DWMY])/.exec(phase.billingPeriod);
+  return {
+    price: phase.formattedPrice,
+    terms: renewalTerms(count, PERIOD_UNITS[unit]),
+    subscriptionOffers: [{ sku: PRODUCT_ID, offerToken: offer.offerTokenAndroid }],
+  };
+}
+
+function saleOf(product) {
+  const price = product.displayPrice;
+  if (product.type === "in-app") return { price, terms: "One payment, with no subscription." };
+  if (product.platform === "android") return playSubscription(product);
+  const { subscriptionPeriodNumberIOS: count, subscriptionPeriodUnitIOS: unit } = product;
+  return { price, terms: renewalTerms(count, unit) };
+}
+
+/** Pro as the store sells it, once or by subscription, with the `order` that buys it. */
+export async function fetchProProduct() {
+  const products = await fetchProducts({ skus: [PRODUCT_ID], type: "all" });
+  // Play lists a product that it does not sell too, with an empty price.
+  const product = products.find(({ displayPrice }) => displayPrice);
+  if (!product) throw new BillingError("notOnSale");
+
+  const { price, terms, subscriptionOffers } = saleOf(product);
+  const request = {
+    apple: { sku: PRODUCT_ID },
+    google: { skus: [PRODUCT_ID], subscriptionOffers },
+  };
+  return { id: PRODUCT_ID, price, terms, order: { type: product.type, request } };
+}
