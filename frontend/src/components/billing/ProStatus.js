@@ -16,7 +16,8 @@ export default function ProStatus() {
   const isPro = useSelector(selectIsPro);
   const isTest = useSelector(selectIsTestPurchase);
   const restore = useAction(restorePro);
-  const isOutdated = restore.data && restore.data.isPro !== isPro;
+  // Pro may have come since, from the paywall or from a payment that was waiting.
+  const isOutdated = isPro && (restore.isSuccess || restore.error?.code === "pending");
   return (
     <Card
       title="Your plan"

@@ -1,10 +1,7 @@
-import { requireOptionalNativeModule } from "expo";
+import { hasStoreModule, storeBilling } from "./storeBilling";
 
-import { storeBilling } from "./storeBilling";
-
-// Expo Go has no store module, and until a product is named there is nothing to buy.
-const canTryStore = () =>
-  Boolean(process.env.EXPO_PUBLIC_PRO_PRODUCT_ID && requireOptionalNativeModule("ExpoIap"));
+// Until a product is named, a development build has nothing to buy.
+const canTryStore = () => Boolean(process.env.EXPO_PUBLIC_PRO_PRODUCT_ID) && hasStoreModule();
 
 /**
  * - `getProduct()` resolves to `{ id, price, terms }`.

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { requireOptionalNativeModule } from "expo";
 import {
   ErrorCode,
   finishTransaction,
@@ -22,10 +23,13 @@ let stopWatching = () => {};
 
 const ignore = () => {};
 
+/** False in Expo Go, where every call to expo-iap throws. */
+export const hasStoreModule = () => Boolean(requireOptionalNativeModule("ExpoIap"));
+
 /** Connecting again is free, and revives a connection that Play has dropped. */
 async function withStore(work) {
   try {
-    if (!(await initConnection())) throw new BillingError("unavailable");
+    if (!hasStoreModule() || !(await initConnection())) throw new BillingError("unavailable");
     return await work();
   } catch (error) {
     throw toBillingError(error);
@@ -60,9 +64,11 @@ async function confirmedPurchases() {
   return ownedPurchases();
 }
 
-/** Asks the store what the account owns. Only a store that was reached can end Pro. */
+/**
+ * Asks the store what the account owns. Only a store that was reached can end Pro, so without
+ * `shouldConfirm` finding nothing is no answer (null).
+ */
 async function verify({ shouldConfirm }) {
-  const isJustPaid = (askedAt) => askedAt < lastPaidAt + LIST_LAG_MS;
   const askedAt = Date.now();
   let purchases = await ownedPurchases();
   if (!purchases.some(givesPro)) {
@@ -70,8 +76,9 @@ async function verify({ shouldConfirm }) {
     purchases = await confirmedPurchases();
   }
   const paid = purchases.find(givesPro);
+  const isJustPaid = askedAt < lastPaidAt + LIST_LAG_MS;
   return {
-    entitlement: await (paid ? grant(paid) : remember(isJustPaid(askedAt))),
+    entitlement: await (paid ? grant(paid) : remember(isJustPaid)),
     isWaiting: !paid && purchases.some(isPending),
   };
 }
@@ -117,6 +124,7 @@ export const storeBilling = {
 
   /** Refunds and expiry send no event, so the store is asked now and on each return to the app. */
   watch({ hasPro, onChange }) {
+    if (!hasStoreModule()) return;
     const check = () =>
       withStore(() => verify({ shouldConfirm: hasPro() })).then(
         (answer) => answer && onChange(answer.entitlement),
