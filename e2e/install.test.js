@@ -68,10 +68,10 @@ test(`one command serves the app from ${source}`, { skip, timeout: 1_800_000 }, 
   });
 
   for (const command of ["map:add", "prices:import"]) {
-    await t.test(`${command} is there too`, () => {
+    await t.test(`${command} is there too, and explains its arguments`, () => {
       const options = { cwd, env: { ...process.env, ...env }, encoding: "utf8" };
       const { stdout, stderr } = spawnSync("npx", [...npx, command], options);
-      assert.match(stdout + stderr, new RegExp(`Usage: .*${command}`));
+      assert.match(stdout + stderr, new RegExp(`${command} -- `));
     });
   }
 });
