@@ -1,5 +1,6 @@
 const CONTENT = ["expires_at", "token_hash", "payload", "payments", "drawing"];
 const READ = ["id", ...CONTENT];
+const FIND_SQL = `select ${READ.join(", ")} from shares where id = ?`;
 const ERASED = Object.fromEntries([...CONTENT, "spacer"].map((column) => [column, null]));
 
 function fromRow(row) {
@@ -20,7 +21,10 @@ const asJsonColumns = (content) =>
   Object.fromEntries(Object.entries(content).map(([key, value]) => [key, JSON.stringify(value)]));
 
 export async function findShare(db, id) {
-  return fromRow(await db("shares").where({ id }).first(READ));
+  // Every page view runs this, and the query builder would nearly double its time.
+  const result = await db.raw(FIND_SQL, [id]);
+  const [row] = result.rows ?? result;
+  return fromRow(row);
 }
 
 /** Stores a link with its `payload`, `payments` and `drawing`. False if the id is taken. */

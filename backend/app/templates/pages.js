@@ -6,7 +6,7 @@ import { Eta } from "eta";
 
 import { fixDistance, isZeroAmount, minorDigits } from "#domain";
 
-import { isOwing, standingOf } from "../services/shares/payments.js";
+import { standingOf } from "../services/shares/payments.js";
 
 const eta = new Eta({
   views: fileURLToPath(new URL(".", import.meta.url)),
@@ -60,8 +60,9 @@ function amountWriter(currency) {
 }
 
 function describePerson(share, line) {
-  const standing = standingOf(share, line);
-  return { ...line, ...standing, owing: isOwing(standing) };
+  const { participantId, name, amount } = line;
+  const { status, balance, paid, owing } = standingOf(share, line);
+  return { participantId, name, amount, status, balance, paid, owing };
 }
 
 function render(template, title, data) {

@@ -4,7 +4,7 @@ import fastifyFormbody from "@fastify/formbody";
 
 import { pageClaimSchema, pageQuerySchema } from "../../schemas/shares.js";
 import { claimPaid, readLink } from "../../services/shares/links.js";
-import { claimedLine, isOwing, standingOf } from "../../services/shares/payments.js";
+import { claimedLine, standingOf } from "../../services/shares/payments.js";
 import { CONTENT_POLICY, confirmPage, problemPage, resultPage } from "../../templates/pages.js";
 import { refuseUnknownPath, toApiError } from "../errorHandler.js";
 
@@ -65,7 +65,7 @@ export default async function sharePageRoutes(server, { config, db }) {
     explainingChanges(async (request, reply) => {
       const share = await readLink(db, request.params.id);
       const line = claimedLine(share, request.query);
-      if (!isOwing(standingOf(share, line))) return reply.redirect(markedPath(share, line), 303);
+      if (!standingOf(share, line).owing) return reply.redirect(markedPath(share, line), 303);
       return sendPage(reply, confirmPage(share, pathOf(share), line));
     }),
   );

@@ -6,13 +6,12 @@ import { ApiError } from "../../core/ApiError.js";
 const entryOf = (entries, participantId) =>
   entries.find((entry) => entry.participantId === participantId);
 
-/** A line's `status` and `balance`, with the amount that is marked `paid`, if any. */
+/** A line's `status` and `balance`, the amount marked `paid` if any, and whether it is `owing`. */
 export function standingOf({ payload, payments }, line) {
   const paid = entryOf(payments, line.participantId)?.amount;
-  return { ...paymentStanding(line.amount, paid, payload.currency), paid };
+  const { status, balance } = paymentStanding(line.amount, paid, payload.currency);
+  return { status, balance, paid, owing: status === "unpaid" || status === "short" };
 }
-
-export const isOwing = ({ status }) => status === "unpaid" || status === "short";
 
 /** The line that a claim is for. Refuses a claim that does not fit the link as it is now. */
 export function claimedLine({ payload }, { participantId, amount }) {
@@ -31,7 +30,7 @@ export function claimedLine({ payload }, { participantId, amount }) {
 export function withClaim(share, claim, now) {
   const line = claimedLine(share, claim);
   // A repeat keeps its first time, and money that is due back stays on record.
-  if (!isOwing(standingOf(share, line))) return share.payments;
+  if (!standingOf(share, line).owing) return share.payments;
   const { participantId } = line;
   return [
     ...share.payments.filter((payment) => payment.participantId !== participantId),
