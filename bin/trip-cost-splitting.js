@@ -1,6 +1,8 @@
 #!/usr/bin/env node
 import console from "node:console";
+import path from "node:path";
 import process from "node:process";
+import { fileURLToPath } from "node:url";
 
 import Database from "better-sqlite3";
 
@@ -18,9 +20,15 @@ const USAGE = `Usage: trip-cost-splitting [COMMAND]
 
 Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, RATE_LIMIT.`;
 
-const SQLITE_HELP = `The SQLite module (better-sqlite3) is not built for this Node.js.
-Install the package again and let npm run that module's install script:
-  npx --allow-scripts=better-sqlite3 PACKAGE`;
+const installFolder = path.resolve(
+  fileURLToPath(import.meta.resolve("better-sqlite3/package.json")),
+  "../../..",
+);
+
+const SQLITE_HELP = `The SQLite module is not built for this Node.js. Build it, then try again:
+  cd "${installFolder}"
+  npm rebuild better-sqlite3 --ignore-scripts=false
+If npm skips its install script, first run: npm install-scripts approve better-sqlite3`;
 
 function fail(message, exitCode) {
   console.error(message);

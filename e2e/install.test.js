@@ -28,7 +28,7 @@ const folder = await mkdtemp(path.join(tmpdir(), "trip-cost-install-"));
 after(() => rm(folder, { recursive: true, force: true }));
 
 test(`one command serves the app from ${source}`, { skip, timeout: 1_800_000 }, async (t) => {
-  const npx = ["--yes", "--allow-scripts=better-sqlite3", await SOURCES[source]()];
+  const npx = ["--yes", await SOURCES[source]()];
   const cwd = path.join(folder, "empty");
   await mkdir(cwd);
   const env = {
