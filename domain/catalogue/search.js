@@ -1,13 +1,43 @@
-import MiniSearch from "minisearch";
+import { groupIntoCars } from "./cars.js";
+import { matchEveryWord, matchNamedCars } from "./matching.js";
+import { isYear, readQuery } from "./query.js";
+import { rankEntries } from "./ranking.js";
+import { createWordIndex } from "./wordIndex.js";
 
-import { wordsOf } from "./words.js";
-
+/**
+ * Indexes the catalogue's entries and returns `search(text, { limit })`, which gives the best
+ * entries first, or none when the text names no car in the catalogue.
+ */
 export function createCatalogueSearch(entries) {
-  const index = new MiniSearch({ fields: ["make", "model", "energyType"], tokenize: wordsOf });
-  index.addAll(entries.map((entry, id) => ({ ...entry, id })));
+  const cars = groupIntoCars(entries);
+  const lookUp = createWordIndex(cars);
+  const modelWords = new Set(cars.flatMap((car) => car.modelWords));
+
+  // A number or a lone letter is taken as finished once another word follows it.
+  const hitsOf = (words) =>
+    words.map((word, place) =>
+      lookUp(word, { mayBeUnfinished: place === words.length - 1 || /^[a-z]{2}/.test(word) }),
+    );
+
+  /** Tries the readings of the words from the strictest on, and keeps the first that finds cars. */
+  function find(words, limit) {
+    // 2008 is a Peugeot wherever it can be, and otherwise a year.
+    const numberedModel = words.find((word) => isYear(word) && modelWords.has(word));
+    for (const kept of new Set([numberedModel, undefined])) {
+      const year = Number(words.find((word) => isYear(word) && word !== kept));
+      const hits = hitsOf(words.filter((word) => !isYear(word) || word === kept));
+      const matches = matchEveryWord(cars, hits);
+      if (matches.length > 0) return rankEntries(matches, { year, limit });
+      const named = matchNamedCars(cars, hits);
+      const isSure = !kept || named.every(({ car }) => car.modelWords.includes(kept));
+      if (named.length > 0 && isSure) return rankEntries(named, { year, limit });
+    }
+    return [];
+  }
+
   return (text, { limit = 20 } = {}) =>
-    index
-      .search(text, { prefix: true, fuzzy: 0.25, combineWith: "AND" })
-      .slice(0, limit)
-      .map(({ id }) => entries[id]);
+    find(
+      readQuery(text, (word) => modelWords.has(word)),
+      limit,
+    );
 }

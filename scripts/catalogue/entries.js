@@ -1,7 +1,7 @@
 import { fold } from "../../domain/catalogue/words.js";
 
 /** Years stay in one entry while their highest figure is within this of their lowest. */
-const SAME_FIGURE = 1.12;
+const SAME_FIGURE = 1.15;
 
 /** The longest step between two years of one entry. The WLTP tables are three years apart. */
 const LONGEST_STEP = { EPA: 2, NEDC: 2, WLTP: 3 };
@@ -18,41 +18,41 @@ function groupBy(items, keyOf) {
   return [...groups.values()];
 }
 
-/** The middle reading, or the higher of the middle two, so that it is always a real row. */
-function median(readings) {
-  const sorted = readings.toSorted(
-    (a, b) => a.consumption - b.consumption || compareText(a.source, b.source),
-  );
-  return sorted[Math.floor(sorted.length / 2)];
-}
+/**
+ * The middle reading, so that the figure is always a real row's. Of two it is the lower, because a
+ * range's thirsty engines are its rare ones.
+ */
+const median = (readings) =>
+  readings.toSorted((a, b) => a.consumption - b.consumption)[Math.floor((readings.length - 1) / 2)];
 
-/** Each year's median reading, oldest first. A row that a table repeats counts once. */
+/** Each year's median reading, oldest first. */
 function yearlyReadings(readings) {
   const dated = readings.flatMap((reading) => reading.years.map((year) => ({ ...reading, year })));
-  const distinct = groupBy(dated, (row) => [row.year, row.consumption, row.labels].join("|"));
-  return groupBy(
-    distinct.map(([row]) => row),
-    (row) => row.year,
-  )
+  return groupBy(dated, (reading) => reading.year)
     .map(median)
     .sort((a, b) => a.year - b.year);
 }
 
-function belongsTo(period, reading) {
-  const figures = [...period, reading].map(({ consumption }) => consumption);
-  return (
-    reading.year - period.at(-1).year <= LONGEST_STEP[reading.cycle] &&
-    Math.max(...figures) <= Math.min(...figures) * SAME_FIGURE
-  );
+const spreadOf = (readings) => {
+  const figures = readings.map(({ consumption }) => consumption);
+  return Math.max(...figures) / Math.min(...figures);
+};
+
+function spreadIfJoined(earlier, later) {
+  const step = later[0].year - earlier.at(-1).year;
+  return step <= LONGEST_STEP[later[0].cycle] ? spreadOf([...earlier, ...later]) : Infinity;
 }
 
+/** Joins the most alike neighbouring years first, so that the breaks fall where the car changed. */
 function periodsOf(yearly) {
-  const periods = [];
-  for (const reading of yearly) {
-    if (periods.length > 0 && belongsTo(periods.at(-1), reading)) periods.at(-1).push(reading);
-    else periods.push([reading]);
+  const periods = yearly.map((reading) => [reading]);
+  for (;;) {
+    const spreads = periods.slice(1).map((later, place) => spreadIfJoined(periods[place], later));
+    const least = Math.min(...spreads);
+    if (least > SAME_FIGURE) return periods;
+    const place = spreads.indexOf(least);
+    periods.splice(place, 2, [...periods[place], ...periods[place + 1]]);
   }
-  return periods;
 }
 
 const slug = (text) =>
@@ -77,9 +77,20 @@ function toEntry(period) {
   };
 }
 
-/** The catalogue's entries for named readings. Test cycles are never mixed. */
+/** Both European tables use WLTP, so ADEME's only adds the cars that the VCA's lacks for its years. */
+function withoutRepeats(readings) {
+  const listed = new Set(
+    readings.filter((row) => row.source === "VCA").flatMap((row) => row.years),
+  );
+  return readings.filter(
+    (row) => row.source !== "ADEME" || !row.years.some((year) => listed.has(year)),
+  );
+}
+
+/** The catalogue's entries for named readings. Sources and test cycles are never mixed. */
 export function toEntries(readings) {
   return groupBy(readings, (row) => [row.make, row.model, row.energyType, row.cycle].join("|"))
+    .flatMap((car) => groupBy(withoutRepeats(car), (row) => row.source))
     .flatMap((car) => periodsOf(yearlyReadings(car)).map(toEntry))
     .sort((a, b) => compareText(a.ref, b.ref));
 }

@@ -17,21 +17,32 @@ const CO2_PER_LITRE = { petrol: 23, diesel: 26.3, lpg: 16.2 };
 
 const PLAUSIBLE = { petrol: [3, 30], diesel: [2.9, 20], lpg: [4, 20], electric: [10, 50] };
 
-export const isNear = (figure, other, share) => Math.abs(figure / other - 1) <= share;
+const isNear = (figure, other, share) => Math.abs(figure / other - 1) <= share;
 
-/** Litres or kWh per 100 km, from one of the app's consumption units. */
-export const per100Km = (figure, unit) => flipConsumption(figure, unit).valueOf();
+/** From one of the app's consumption units to litres or kWh per 100 km, or back again. */
+export const flip = (figure, unit) => flipConsumption(figure, unit).valueOf();
 
-export const fitsCo2 = (consumption, co2, energyType) =>
+const fitsCo2 = (consumption, co2, energyType) =>
   isNear(consumption * CO2_PER_LITRE[energyType], co2, 0.1);
 
+/** A bi-fuel car's row may give either fuel's figure, and only its CO2 tells which. */
+export const fuelOfBiFuelRow = (consumption, co2) =>
+  fitsCo2(consumption, co2, "lpg") ? "lpg" : "petrol";
+
+/** Some tables round miles per kWh to a whole number, which is more than 5% of it. */
+function fitsRestated(consumption, { figure, unit }) {
+  const expected = flip(consumption, unit);
+  const isRounded = Number.isInteger(figure) && Math.abs(expected - figure) <= 0.55;
+  return isRounded || isNear(expected, figure, 0.05);
+}
+
 /**
- * Why a figure cannot be trusted, if it cannot. `restated` is the same figure from the row's column
- * in another unit. Tables round both, so they may differ a little.
+ * Why a figure cannot be trusted, if it cannot. `restated` is the same figure as the row gives it
+ * in another unit, as `{ figure, unit }`.
  */
 export function faultIn({ consumption, energyType, restated, co2 }) {
   if (!consumption) return REASONS.noFigure;
-  if (restated && !isNear(consumption, restated, 0.05)) return REASONS.unitsDisagree;
+  if (restated?.figure && !fitsRestated(consumption, restated)) return REASONS.unitsDisagree;
   const [least, most] = PLAUSIBLE[energyType];
   if (consumption < least || consumption > most) return REASONS.implausible;
   if (co2 && energyType !== "electric" && !fitsCo2(consumption, co2, energyType)) {

@@ -2,7 +2,8 @@ import { readFileSync } from "node:fs";
 
 import { fold } from "../../domain/catalogue/words.js";
 
-const MODEL = /^(?<names>[^([]+?)(?: \((?<versions>.+)\))?(?: \[(?<electricName>.+)\])?$/;
+const MODEL =
+  /^(?<star>\*)?(?<names>[^([]+?)(?: \((?<versions>.+)\))?(?: \[(?<electricName>.+)\])?$/;
 const COMMA_OUTSIDE_BRACKETS = /, (?![^(]*\))/;
 
 /** Text as it is compared: lower case, with one space for any punctuation but a decimal point. */
@@ -23,7 +24,7 @@ function patternOf(spellings) {
       const spaced = [...name].map((letter) => letter.replace(/[+.]/, "\\$&")).join(" ?");
       return spaced + (/\d$/.test(name) ? "(?!\\.?\\d)" : "(?![a-z])");
     });
-  return new RegExp(`(?<![a-z0-9.])(?:${choices.join("|")})`);
+  return new RegExp(`(?<![a-z0-9.+])(?:${choices.join("|")})`);
 }
 
 function toName(names, ...otherSpellings) {
@@ -32,11 +33,12 @@ function toName(names, ...otherSpellings) {
 }
 
 function toModel(text) {
-  const { names, versions, electricName } = MODEL.exec(text).groups;
+  const { star, names, versions, electricName } = MODEL.exec(text).groups;
   return {
     ...toName(names, ...(electricName ? [electricName] : [])),
     versions: versions?.split(", ").map((version) => toName(version)) ?? [],
     electricName,
+    isFallback: Boolean(star),
   };
 }
 
@@ -61,8 +63,9 @@ export const findMake = (spelling) => MAKES.get(squash(spelling));
 /** The model named first in plain text. Of two that start together, the longer name wins. */
 export function findModel(make, text) {
   const [first] = make.models
+    .filter((model) => !model.isFallback)
     .map((model) => ({ model, found: model.pattern.exec(text) }))
     .filter(({ found }) => found)
     .sort((a, b) => a.found.index - b.found.index || b.found[0].length - a.found[0].length);
-  return first?.model;
+  return first?.model ?? make.models.find((model) => model.isFallback);
 }

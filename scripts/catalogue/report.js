@@ -15,8 +15,8 @@ function linesFor(reason, rows, listAll) {
 export function describeBuild({ entries, kept, dropped }, { listAll = false } = {}) {
   const cars = new Set(entries.map((entry) => [entry.make, entry.model, entry.energyType].join()));
   return [
-    `${entries.length} entries for ${cars.size} cars (make, model and energy), from ${kept.length} rows.`,
-    `${dropped.length} rows dropped:`,
+    `${entries.length} entries for ${cars.size} cars (make, model and energy), from ${kept.length} figures.`,
+    `${dropped.length} figures dropped:`,
     ...Object.values(REASONS).flatMap((reason) => {
       const rows = dropped.filter((row) => row.dropped === reason);
       return rows.length > 0 ? linesFor(reason, rows, listAll) : [];

@@ -7,10 +7,10 @@ const NUMBER = /^\d*[.,]?\d+$/;
 
 const tidy = (heading) => heading.toLowerCase().replace(/\s+/g, " ");
 
-/** A cell's figure: `undefined` where the table gives none, and NaN for other text. */
+/** A cell's figure: `undefined` where the table gives none. */
 export function figureIn(cell) {
   if (MISSING.test(cell)) return undefined;
-  if (!NUMBER.test(cell)) return NaN;
+  if (!NUMBER.test(cell)) throw new InputError(`"${cell}" is not a figure.`);
   return Number(cell.replace(",", ".")) || undefined;
 }
 

@@ -1,20 +1,34 @@
-import { REASONS, faultIn, fitsCo2 } from "../figures.js";
+import { REASONS, faultIn, fuelOfBiFuelRow } from "../figures.js";
 import { figureIn, readTable } from "../table.js";
 
 /** The table carries no dates. These are the years in which its cars were on sale. */
 const YEARS = [2022, 2023];
 
-// A row spans a version's lightest and heaviest equipment. The top is nearer to real use.
 const COLUMNS = {
   make: ["Marque"],
   label: ["Libellé modèle"],
   model: ["Modèle"],
   description: ["Description Commerciale"],
   fuel: ["Energie"],
-  litres: ["Conso vitesse mixte Max"],
-  whPerKm: ["Conso elec Max"],
-  co2: ["CO2 vitesse mixte Max"],
+  litresMin: ["Conso vitesse mixte Min"],
+  litresMax: ["Conso vitesse mixte Max"],
+  whPerKmMin: ["Conso elec Min"],
+  whPerKmMax: ["Conso elec Max"],
+  co2Min: ["CO2 vitesse mixte Min"],
+  co2Max: ["CO2 vitesse mixte Max"],
 };
+
+/** A row gives a version with its lightest and its heaviest equipment. Each end is a reading. */
+function endsOf(row) {
+  const ends = ["Min", "Max"].map((end) => ({
+    ...row,
+    litres: row[`litres${end}`],
+    whPerKm: row[`whPerKm${end}`],
+    co2: row[`co2${end}`],
+  }));
+  const given = ends.filter(({ litres, whPerKm }) => litres || whPerKm);
+  return given.length > 0 ? given : [ends[0]];
+}
 
 const FUELS = {
   ESSENCE: { energyType: "petrol" },
@@ -24,11 +38,10 @@ const FUELS = {
   "GAZ+ELEC HNR": { energyType: "diesel", drive: "hybrid" },
 };
 
-/** A bi-fuel car has a petrol row and an LPG row under one label, and only CO2 tells them apart. */
 function fuelOf(row) {
   const fuel = row.fuel.toUpperCase();
   if (fuel !== "ESS+G.P.L.") return FUELS[fuel];
-  return { energyType: fitsCo2(figureIn(row.litres), figureIn(row.co2), "lpg") ? "lpg" : "petrol" };
+  return { energyType: fuelOfBiFuelRow(figureIn(row.litres), figureIn(row.co2)) };
 }
 
 function toReading(row) {
@@ -53,5 +66,5 @@ function toReading(row) {
 /** Reads ADEME's Car Labelling table. */
 export function readAdeme(bytes) {
   const text = new TextDecoder().decode(bytes);
-  return readTable(text, { delimiter: ";", columns: COLUMNS }).map(toReading);
+  return readTable(text, { delimiter: ";", columns: COLUMNS }).flatMap(endsOf).map(toReading);
 }

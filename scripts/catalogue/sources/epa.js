@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from "fflate";
 
 import { DISTANCE_UNITS, InputError } from "#domain";
 
-import { REASONS, faultIn, per100Km } from "../figures.js";
+import { REASONS, faultIn, flip } from "../figures.js";
 import { figureIn, readTable } from "../table.js";
 
 const FIRST_YEAR = 2010;
@@ -29,10 +29,10 @@ function energyTypeOf(fuel) {
 /** For a plug-in hybrid, `comb08` is the figure on petrol alone, with the battery empty. */
 function figuresOf(row, energyType) {
   const mpg = figureIn(row.mpg);
-  if (energyType !== "electric") return { consumption: mpg && per100Km(mpg, "MPG_US") };
+  if (energyType !== "electric") return { consumption: mpg && flip(mpg, "MPG_US") };
   return {
     consumption: figureIn(row.kwhPer100Miles) / DISTANCE_UNITS.mi.size,
-    restated: mpg && per100Km(mpg / KWH_PER_GALLON_EQUIVALENT, "MI_KWH"),
+    restated: { figure: mpg / KWH_PER_GALLON_EQUIVALENT, unit: "MI_KWH" },
   };
 }
 
@@ -42,7 +42,8 @@ function driveOf({ technology, engine }) {
 }
 
 function toReading(row) {
-  const car = { make: row.make, labels: [row.model, row.baseModel] };
+  // A shared base model, such as "Golf/GTI", would make every Golf a GTI.
+  const car = { make: row.make, labels: [row.model, row.baseModel.split("/")[0]] };
   if (!/^\d{4}$/.test(row.year)) throw new InputError(`"${row.year}" is not a model year.`);
   if (Number(row.year) < FIRST_YEAR) return { ...car, dropped: REASONS.tooOld };
   const energyType = energyTypeOf(row.fuel);

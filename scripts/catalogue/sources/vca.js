@@ -1,4 +1,4 @@
-import { REASONS, faultIn, per100Km } from "../figures.js";
+import { REASONS, faultIn, fuelOfBiFuelRow } from "../figures.js";
 import { figureIn, readTable } from "../table.js";
 
 const FIRST_WLTP_YEAR = 2019;
@@ -36,19 +36,20 @@ const WLTP_LAYOUT = {
   optionalColumns: { powertrain: ["Powertrain"] },
 };
 
-/** "Petrol / LPG" and "Petrol / E85" rows give the figure on petrol. */
-function energyTypeOf(fuel) {
+/** "Petrol / E85" rows give the figure on petrol. */
+function energyTypeOf({ fuel, litres, co2 }) {
+  if (/lpg/i.test(fuel)) return fuelOfBiFuelRow(figureIn(litres), figureIn(co2));
   if (/petrol/i.test(fuel)) return "petrol";
   if (/diesel/i.test(fuel)) return "diesel";
   if (/electricity/i.test(fuel)) return "electric";
 }
 
 function figuresOf(row, energyType) {
-  const [consumption, other, otherUnit] =
+  const [consumption, figure, unit] =
     energyType === "electric"
       ? [figureIn(row.whPerKm) / 10, figureIn(row.milesPerKwh), "MI_KWH"]
       : [figureIn(row.litres), figureIn(row.mpg), "MPG_UK"];
-  return { consumption, restated: other && per100Km(other, otherUnit), co2: figureIn(row.co2) };
+  return { consumption, restated: { figure, unit }, co2: figureIn(row.co2) };
 }
 
 /** Some plug-ins are labelled as plain hybrids, but only a plug-in draws from the mains. */
@@ -62,7 +63,7 @@ function driveOf({ fuel, powertrain = "" }) {
 
 function toReading(row, year) {
   const car = { make: row.make, labels: [row.model, row.description] };
-  const energyType = energyTypeOf(row.fuel);
+  const energyType = energyTypeOf(row);
   if (!energyType) return { ...car, dropped: REASONS.otherFuel };
   if (energyType !== "electric" && isPlugIn(row)) return { ...car, dropped: REASONS.plugIn };
 
