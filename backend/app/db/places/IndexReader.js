@@ -2,7 +2,7 @@ import Database from "better-sqlite3";
 
 const PLACE = `
   SELECT places.id, draft_id AS draftId, kind, name, lat, lng, importance, routable, names, aliases,
-    street, world_id AS worldId, reach_km AS reachKm, district, town, region, country,
+    category, street, world_id AS worldId, reach_km AS reachKm, district, town, region, country,
     town_lat AS townLat, town_lng AS townLng, words AS areaWords, nearby_words AS nearbyWords
   FROM places JOIN areas ON areas.id = area_id`;
 

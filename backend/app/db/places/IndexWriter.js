@@ -1,5 +1,6 @@
 import Database from "better-sqlite3";
 
+import { Boundaries } from "./Boundaries.js";
 import { Scratch } from "./Scratch.js";
 
 const SCHEMA = `
@@ -7,7 +8,7 @@ const SCHEMA = `
     id INTEGER PRIMARY KEY, -- Most important first, so that a search can stop early.
     draft_id INTEGER, kind TEXT, name TEXT, lat REAL, lng REAL, importance REAL, routable INTEGER,
     names TEXT, aliases TEXT, area_id INTEGER,
-    street TEXT, -- Of a point of interest.
+    category TEXT, street TEXT, -- Of a point of interest.
     world_id INTEGER, reach_km REAL -- Of a town.
   );
   CREATE TABLE areas (
@@ -23,8 +24,10 @@ const SCHEMA = `
   CREATE TABLE vocabulary (word TEXT PRIMARY KEY) WITHOUT ROWID;
   CREATE VIRTUAL TABLE search USING fts5(
     name, alias, area, tag,
-    content = '', columnsize = 0, detail = column, tokenize = ascii, prefix = '1 2 3 4'
-  );`;
+    content = '', columnsize = 0, detail = column, tokenize = ascii, prefix = '1 2 3'
+  );
+  -- The terms are merged once at the end, so gather them in large runs until then.
+  INSERT INTO search (search, rank) VALUES ('hashsize', 16000000), ('automerge', 0);`;
 
 const FINISH = `
   CREATE INDEX towns_by_position ON places (lat, lng) WHERE reach_km IS NOT NULL;
@@ -47,12 +50,13 @@ export class IndexWriter {
     db.pragma("journal_mode = OFF");
     db.exec(SCHEMA);
     this.scratch = new Scratch(db, `${file}.scratch`);
+    this.boundaries = new Boundaries(db);
     db.exec("BEGIN");
     this.#db = db;
     this.#sql = {
       place: db.prepare(`
         INSERT INTO places VALUES (NULL, @draftId, @kind, @name, @lat, @lng, @importance,
-          @routable, @names, @aliases, @areaId, @street, @worldId, @reachKm)`),
+          @routable, @names, @aliases, @areaId, @category, @street, @worldId, @reachKm)`),
       terms: db.prepare(
         "INSERT INTO search (rowid, name, alias, area, tag) VALUES (?, ?, ?, ?, ?)",
       ),
@@ -68,8 +72,7 @@ export class IndexWriter {
   }
 
   addPlace(place, { name, alias, area, tag }) {
-    const blank = { street: null, worldId: null, reachKm: null };
-    const { lastInsertRowid } = this.#sql.place.run({ ...blank, ...place });
+    const { lastInsertRowid } = this.#sql.place.run(place);
     this.#sql.terms.run(BigInt(lastInsertRowid), name, alias, area, tag);
     return lastInsertRowid;
   }

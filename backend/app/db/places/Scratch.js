@@ -1,7 +1,8 @@
 import { rmSync } from "node:fs";
 
 const SCHEMA = `
-  CREATE TABLE scratch.outlines (way_id INTEGER PRIMARY KEY, data TEXT);
+  CREATE TABLE scratch.members (way_id INTEGER, data TEXT);
+  CREATE INDEX scratch.members_by_way ON members (way_id);
   CREATE TABLE scratch.ways (refs TEXT, data TEXT);
   CREATE TABLE scratch.wanted (id INTEGER PRIMARY KEY);
   CREATE TABLE scratch.nodes (id INTEGER PRIMARY KEY, lat REAL, lng REAL);
@@ -39,13 +40,14 @@ export class Scratch {
     }
   }
 
-  addOutline(wayId, feature) {
-    this.#sql("INSERT OR IGNORE INTO outlines VALUES (?, ?)").run(wayId, JSON.stringify(feature));
+  /** Notes what a way is needed for, as a member of a relation. */
+  addMember(wayId, use) {
+    this.#sql("INSERT INTO members VALUES (?, ?)").run(wayId, JSON.stringify(use));
   }
 
-  outlinesAmong(wayIds) {
+  membersAmong(wayIds) {
     return this.#rows(
-      "SELECT key AS position, data FROM json_each(?) CROSS JOIN outlines ON way_id = value",
+      "SELECT key AS position, data FROM json_each(?) CROSS JOIN members ON way_id = value",
       JSON.stringify(wayIds),
     );
   }
@@ -76,9 +78,10 @@ export class Scratch {
       "SELECT lat, lng FROM json_each(?) CROSS JOIN nodes ON nodes.id = value",
     );
     for (const { refs, ...way } of this.#rows("SELECT refs, data FROM ways")) {
-      yield { ...way, points: pointsOf.all(refs) };
+      const points = pointsOf.all(refs);
+      yield { ...way, points, isWhole: points.length === JSON.parse(refs).length };
     }
-    this.#db.exec("DELETE FROM outlines; DELETE FROM ways; DELETE FROM wanted; DELETE FROM nodes");
+    this.#db.exec("DELETE FROM members; DELETE FROM ways; DELETE FROM wanted; DELETE FROM nodes");
   }
 
   addFeature(feature, patch) {

@@ -12,11 +12,13 @@ const PLAIN = {
   ı: "i",
 };
 const SPELLED_OUT = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" };
+const PLAIN_WORDS = /^[a-z]+(?: [a-z]+)*$/i;
 const APOSTROPHES = /['’‘`´ʻʼ]/g;
 const STREET_ENDING = /(?<=\p{L}{2})(strasse|gasse|platz|weg|allee|gatan|vagen|straat)\b/gu;
 
 /** Text as lower-case words without accents or punctuation, one space between them. */
 export function fold(text) {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .replace(/['’‘`´]s(?![\p{L}\p{N}])/gu, "s")

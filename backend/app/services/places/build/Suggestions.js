@@ -15,8 +15,7 @@ export class Suggestions {
 
   choose() {
     const chosen = this.#pool.splice(0, 1);
-    const merit = (place) =>
-      place.importance + Math.log10(Math.min(10, kmToNearest(place, chosen)));
+    const merit = (place) => place.importance + Math.log10(kmToNearest(place, chosen));
     while (chosen.length < COUNT && this.#pool.length > 0) {
       this.#pool = sortedBy(this.#pool, merit);
       chosen.push(this.#pool.pop());

@@ -2,7 +2,7 @@ import { haversineKm } from "#domain";
 
 import { boxAround, cellOf, centreOfCell, remoteness, sortedBy, townOf } from "../geography.js";
 import { distinctWords, fold } from "../words.js";
-import { fromWorld, worldTownNear } from "./gatherTowns.js";
+import { fromWorld, onSameSide, worldTownNear } from "./gatherTowns.js";
 
 const PATCH_DEGREES = 0.02;
 const SEARCH_KM = 25;
@@ -31,7 +31,7 @@ const wordsOf = (town) => [
   ...town.aliases.filter((alias) => /^[ -~]+$/.test(alias)),
 ];
 
-/** Tells which town and district a point lies in, going by the towns' centres and sizes. */
+/** Tells which town and district a point lies in, by boundaries where the map has them, and by the towns' centres and sizes. */
 export class TownFinder {
   #index;
   #world;
@@ -57,9 +57,12 @@ export class TownFinder {
       const centre = centreOfCell(patch, PATCH_DEGREES);
       const all = this.#index.scratch.townsIn(boxAround(centre, SEARCH_KM));
       const best = (towns) =>
-        sortedBy(towns, (town) => remoteness(centre, town)).slice(0, SHORTLIST);
+        sortedBy(towns, (town) => remoteness(centre, town))
+          .slice(0, SHORTLIST)
+          .map(({ id }) => this.town(id));
       const towns = best(all.filter((town) => town.reachKm > 0));
-      if (towns.length === 0) towns.push(this.town(-worldTownNear(this.#world, centre).id));
+      if (towns.length === 0)
+        towns.push(this.town(-worldTownNear(this.#index, this.#world, centre).id));
       return { towns, districts: best(all.filter((town) => town.reachKm === 0)) };
     });
   }
@@ -68,11 +71,9 @@ export class TownFinder {
   townIdAt(point, statedName) {
     const { towns } = this.#around(point);
     const stated = statedName && fold(statedName);
-    const isStated = ({ id }) => {
-      const { names, aliases } = this.town(id);
-      return names.includes(stated) || aliases.includes(stated);
-    };
-    return ((stated && towns.find(isStated)) || townOf(point, towns)).id;
+    const named = (list) => towns.find((town) => town[list].includes(stated));
+    const town = stated && (named("names") ?? named("aliases"));
+    return (town || townOf(point, onSameSide(this.#index.boundaries.containing(point), towns))).id;
   }
 
   /** The stored area of a point in a town: its label's parts, and the words that narrow a search to it. */
@@ -81,30 +82,32 @@ export class TownFinder {
     const isNear = (town) => remoteness(point, town) < NEIGHBOUR_KM;
     const closest = (list) => sortedBy(list, (town) => remoteness(point, town));
     const district = closest(districts).find((town) => haversineKm(point, town) < DISTRICT_KM);
-    // Without boundaries the town may be wrong, so a search may name a neighbour instead.
+    // A street can run on into the next town, so a search may name a neighbour instead.
     const neighbours = closest(towns.filter((town) => town.id !== townId && isNear(town))).slice(
       0,
       NEIGHBOURS,
     );
-    const key = [townId, district?.id, ...neighbours.map(({ id }) => id).sort()].join();
-    return this.#areas(key, () =>
-      this.#storeArea(this.town(townId), district && this.town(district.id), neighbours),
+    const boundaries = this.#index.boundaries.containing(point);
+    const ids = (list) => list.map(({ id }) => id).sort();
+    return this.#areas([townId, district?.id, ids(neighbours), ids(boundaries)].join(" "), () =>
+      this.#storeArea(this.town(townId), district, neighbours, boundaries),
     );
   }
 
   /** The area of a town itself, which is only its region and country. */
-  areaOfTown({ region, country, areaWords }) {
-    return this.#areas(`${region} ${country}`, () => ({
-      areaId: this.#index.addArea({ region, country, words: areaWords, nearbyWords: "" }),
-      areaWords,
-    }));
+  areaOfTown(town) {
+    const { region, country } = town;
+    const boundaries = this.#index.boundaries.containing(town);
+    const words = distinctWords([town.areaWords, ...boundaries.map(({ words }) => words)]);
+    const areaId = this.#index.addArea({ region, country, words, nearbyWords: "" });
+    return { areaId, areaWords: words };
   }
 
-  #storeArea(town, district, neighbours) {
-    const words = distinctWords([...wordsOf(town), ...(district?.names ?? [])]);
+  #storeArea(town, district, neighbours, boundaries) {
+    const words = distinctWords([...wordsOf(town), ...(district?.names ?? []), town.areaWords]);
     const nearbyWords = distinctWords([
-      town.areaWords,
-      ...neighbours.flatMap(({ id }) => wordsOf(this.town(id))),
+      ...boundaries.map((boundary) => boundary.words),
+      ...neighbours.flatMap(wordsOf),
     ]);
     const areaId = this.#index.addArea({
       district: district?.name ?? null,

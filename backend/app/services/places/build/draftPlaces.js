@@ -2,7 +2,7 @@ import { haversineKm } from "#domain";
 
 import { boxAround, centreOf, nearestTo } from "../geography.js";
 import { isNearRoad } from "../roadCells.js";
-import { keyOf, spellingsOf } from "../words.js";
+import { fold, keyOf, spellingsOf } from "../words.js";
 import { categoryWords } from "./categoryWords.js";
 
 const ADDRESS_VOTE_KM = 0.25;
@@ -25,7 +25,8 @@ function numberKeys(number) {
 function sortIntoTowns(scratch, finder) {
   for (const type of ["address", "road", "poi"]) {
     for (const feature of scratch.features(type)) {
-      const key = keyOf(feature.names[0]);
+      // Houses may say Aeulestrasse where the road says Äulestrasse.
+      const key = keyOf(feature.names[0]).replace(/(?<=[aou])e/g, "");
       if (!key) continue;
       const houses =
         type === "road" ? scratch.addressesIn(key, boxAround(feature, ADDRESS_VOTE_KM)) : [];
@@ -107,6 +108,7 @@ function draftPoi(index, finder, pieces) {
     ...draft,
     aliases: [...draft.aliases, ...category.map((word) => `${word} ${draft.names[0]}`)],
     importance: lead.importance,
+    category: lead.category,
     street: lead.street,
   });
 }
@@ -124,9 +126,9 @@ export function draftPlaces(index, finder) {
   for (const namesakes of namesakesInOneTown(index.scratch)) {
     const streetPieces = namesakes.filter(({ type }) => type !== "poi");
     // A bus stop is named after its street or town, and would only repeat it.
-    const isRepeat = ({ category, key, townId }) =>
+    const isRepeat = ({ category, names, townId }) =>
       category === "bus_stop" &&
-      (streetPieces.length > 0 || key === keyOf(finder.town(townId).name));
+      (streetPieces.length > 0 || finder.town(townId).names.includes(fold(names[0])));
     const pois = namesakes.filter((piece) => piece.type === "poi" && !isRepeat(piece));
     for (const pieces of clusters(streetPieces, SAME_STREET_KM)) draftStreet(index, finder, pieces);
     for (const pieces of clusters(pois, SAME_POI_KM)) draftPoi(index, finder, pieces);

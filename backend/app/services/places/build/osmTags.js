@@ -44,6 +44,7 @@ const ACCESS_KEYS = ["motorcar", "motor_vehicle", "vehicle", "access"];
 const CLOSED = new Set(["no", "agricultural", "forestry", "emergency", "psv", "discouraged"]);
 const OPEN = new Set(["yes", "designated", "permissive", "destination", "private"]);
 const MAX_NAME_LENGTH = 120;
+const MUNICIPALITY_LEVEL = 8;
 
 const lookUp = (table, key) => (Object.hasOwn(table, key) ? table[key] : undefined);
 const roadClassOf = (tags) => tags.highway?.replace(/_link$/, "");
@@ -99,7 +100,7 @@ function poiFrom(tags) {
       type: "poi",
       names: [...namesOf(tags), tags.iata, tags.brand].filter(Boolean),
       importance: importance + fameOf(tags),
-      category: tags[key],
+      category: tags[key] === "yes" ? key : tags[key],
       street: tags["addr:street"],
       city: tags["addr:city"],
     };
@@ -117,4 +118,11 @@ function addressFrom(tags) {
 export function featuresOf(type, tags = {}) {
   const named = townFrom(tags) ?? (type === "way" && roadFrom(tags));
   return [named || poiFrom(tags), addressFrom(tags)].filter(Boolean);
+}
+
+/** The level and names of a country, region or municipality, when a relation is one. */
+export function boundaryOf(tags = {}) {
+  const level = Number(tags.admin_level);
+  if (tags.boundary !== "administrative" || !(level <= MUNICIPALITY_LEVEL)) return undefined;
+  return { level, names: [tags.name, tags["name:en"], tags.alt_name].filter(Boolean) };
 }

@@ -4,10 +4,12 @@ import { ExtractError, readBlocks } from "../../maps/pbfBlocks.js";
 import { readSampleRoads } from "../../maps/sampleRoads.js";
 import { centreOf } from "../geography.js";
 import { markRoad } from "../roadCells.js";
-import { featuresOf, isDrivable } from "./osmTags.js";
+import { distinctWords, fold } from "../words.js";
+import { boundaryOf, featuresOf, isDrivable } from "./osmTags.js";
 import { patchOf } from "./TownFinder.js";
 
 const OUTLINE_POINTS = 6;
+const RING_ROLES = new Set(["outer", "inner", ""]);
 
 /** Enough of a building's or park's outline to find its centre. */
 function thinned(nodeIds) {
@@ -21,18 +23,25 @@ function keepFeature(scratch, feature, { lat, lng }) {
   scratch.addFeature({ ...feature, lat, lng }, patchOf({ lat, lng }));
 }
 
-function noteRelations(scratch, relations) {
+function noteRelations({ scratch, boundaries }, relations) {
   for (const { tags, members } of relations) {
-    const outer = members.find(({ type, role }) => type === "way" && role === "outer");
-    if (!outer || tags?.type !== "multipolygon") continue;
-    const features = featuresOf("relation", tags);
-    if (features.length > 0) scratch.addOutline(outer.ref, { features });
+    const ways = members.filter(({ type, role }) => type === "way" && RING_ROLES.has(role));
+    const boundary = boundaryOf(tags);
+    if (boundary) {
+      const words = distinctWords(boundary.names.map(fold));
+      const boundaryId = boundaries.add({ level: boundary.level, words, wayCount: ways.length });
+      for (const { ref } of ways) scratch.addMember(ref, { boundaryId, features: [] });
+    }
+    const outer = tags?.type === "multipolygon" && ways.find(({ role }) => role === "outer");
+    const features = outer ? featuresOf("relation", tags) : [];
+    if (features.length > 0) scratch.addMember(outer.ref, { features });
   }
 }
 
-function noteWays(scratch, ways) {
-  for (const { position, features } of scratch.outlinesAmong(ways.map(({ id }) => id))) {
-    scratch.addWay(thinned(ways[position].refs), { features });
+function noteWays({ scratch }, ways) {
+  for (const { position, ...use } of scratch.membersAmong(ways.map(({ id }) => id))) {
+    const { refs } = ways[position];
+    scratch.addWay(use.boundaryId ? refs : thinned(refs), use);
   }
   for (const { tags, refs } of ways) {
     const way = wayOf(tags);
@@ -41,7 +50,7 @@ function noteWays(scratch, ways) {
   }
 }
 
-function noteNodes(scratch, nodes) {
+function noteNodes({ scratch }, nodes) {
   scratch.keepWantedNodes(nodes);
   for (const { tags, lat, lon } of nodes.filter((node) => node.tags)) {
     for (const feature of featuresOf("node", tags))
@@ -50,21 +59,21 @@ function noteNodes(scratch, nodes) {
 }
 
 /** Relations name their ways and ways their nodes, so the file is read once for each, in that order. */
-async function readExtract(scratch, { file }, onProgress) {
+async function readExtract(index, { file }, onProgress) {
   const passes = Object.entries({ relation: noteRelations, way: noteWays, node: noteNodes });
   for (const [pass, [type, note]] of passes.entries()) {
-    if (type === "node") scratch.listWantedNodes();
+    if (type === "node") index.scratch.listWantedNodes();
     const withTags = { node: false, way: false, relation: false, [type]: true };
     for await (const block of readBlocks(file)) {
       const elements = block.type === "OSMData" ? parse(block.data, withTags) : [];
       note(
-        scratch,
+        index,
         elements.filter((element) => element.type === type),
       );
       onProgress((pass + block.shareRead) / passes.length);
     }
   }
-  return scratch.drainWays();
+  return index.scratch.drainWays();
 }
 
 async function readSample() {
@@ -75,11 +84,10 @@ async function readSample() {
 }
 
 async function storeRegion(index, region, onProgress) {
-  const ways = await (region.sample
-    ? readSample()
-    : readExtract(index.scratch, region, onProgress));
+  const ways = await (region.sample ? readSample() : readExtract(index, region, onProgress));
   const box = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity };
-  for (const { features, drivable, points } of ways) {
+  for (const { features, drivable, boundaryId, points, isWhole } of ways) {
+    if (boundaryId && isWhole) index.boundaries.addWay(boundaryId, points);
     if (points.length === 0) continue;
     for (const feature of features) {
       const point = feature.type === "road" ? points[points.length >> 1] : centreOf(points);

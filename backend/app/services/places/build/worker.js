@@ -44,6 +44,7 @@ async function indexRegions(index) {
     const onProgress = (share) => report((READING_SHARE * (position + share)) / regions.length);
     extents.push(await readRegion(index, region, onProgress));
   }
+  index.boundaries.seal();
   await provideWorldTowns();
   report(0.75);
 

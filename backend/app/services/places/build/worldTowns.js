@@ -52,22 +52,26 @@ export async function draftWorldTowns(index) {
     const code = `${country}.${region}`;
     if (!areas.has(code)) {
       const area = describeArea(country, region, regions.get(code));
-      areas.set(code, { areaId: index.addArea(area), areaWords: area.words });
+      areas.set(code, { ...area, id: index.addArea(area) });
     }
+    const area = areas.get(code);
+    // Someone who types a country is offered its capital.
+    const standsFor = kind === CAPITAL ? [area.country] : [];
     const shown = laterNames.get(siteOf(country, lat, lng)) ?? name;
     const population = Math.max(LEAST_POPULATION, Number(people));
     index.scratch.addDraft({
       kind: "town",
       name: shown,
       names: [...new Set([shown, name])].flatMap(spellingsOf),
-      aliases: aliases.split(",").filter(isTyped).map(fold),
+      aliases: [...aliases.split(",").filter(isTyped), ...standsFor].map(fold),
       lat: Number(lat),
       lng: Number(lng),
       importance: Math.log10(population) + (kind === CAPITAL ? CAPITAL_BONUS : 0),
       routable: false,
       worldId: Number(id),
       reachKm: kind === DISTRICT ? 0 : reachKmOf(population),
-      ...areas.get(code),
+      areaId: area.id,
+      areaWords: area.words,
     });
   }
 }

@@ -1,6 +1,7 @@
 import { haversineKm } from "#domain";
 
 import { KM_PER_DEGREE, kmPerDegreeEast } from "../geography.js";
+import { fold } from "../words.js";
 
 const COMPASS = "north north-east east south-east south south-west west north-west".split(" ");
 
@@ -17,15 +18,18 @@ function bearingFromTown({ lat, lng, townLat, townLng }) {
 
 // What is added to labels that would be the same, until they differ.
 const TELLING_APART = [
-  ["region", (place) => place.region],
+  ["region", (place) => (place.kind === "town" ? place.region : null)],
+  ["category", ({ category }) => category?.replaceAll("_", " ")],
   ["street", (place) => place.street],
   ["district", (place) => place.district],
+  ["region", (place) => place.region],
   ["position", bearingFromTown],
   ["position", formatPoint],
 ];
 
 function detailOf({ place, shown }) {
   const parts = [
+    shown.category,
     shown.position,
     shown.street,
     shown.district,
@@ -39,10 +43,10 @@ function detailOf({ place, shown }) {
 const labelOf = (entry) => [entry.place.name, detailOf(entry)].filter(Boolean).join(", ");
 
 function usualParts(place) {
-  const isRepeat = (part) => part === place.name || part === place.town;
-  if (place.kind === "town")
-    return { region: place.town || isRepeat(place.region) ? null : place.region };
-  return { street: place.street };
+  if (place.kind !== "town") return { street: place.street };
+  // "Berlin, State of Berlin" says no more than "Berlin".
+  const addsNothing = place.town || fold(place.region ?? "").includes(fold(place.name));
+  return addsNothing ? {} : { region: place.region };
 }
 
 /** Places as the API gives them, with labels that differ from one another. */

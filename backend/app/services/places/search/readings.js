@@ -2,6 +2,7 @@ import { fold } from "../words.js";
 import { equivalentsOf } from "./abbreviations.js";
 
 const MAX_WORDS = 12;
+const MOST_SPLITS = 3;
 const HOUSE_NUMBER =
   /(?<![\p{L}\d])(\d{1,5})(?: ?([a-z])(?![\p{L}\d.'’/-]))?(?: ?- ?\d{1,4})?(?![\p{L}\d])/giu;
 const POSTCODE =
@@ -56,4 +57,21 @@ export function withoutFillers(reading) {
   return terms.length > 0 && terms.length < reading.terms.length
     ? [{ ...reading, terms, penalty: reading.penalty + 0.5 }]
     : [];
+}
+
+/** The reading's first words alone and its last words alone, each with what it `ignores`. */
+export function partsOf(reading) {
+  const { terms } = reading;
+  const part = (kept, dropped) => ({
+    ...reading,
+    terms: kept,
+    ignores: dropped.map(({ word }) => word).join(" "),
+    penalty: dropped.length,
+  });
+  return terms
+    .slice(1, MOST_SPLITS + 1)
+    .flatMap((_, at) => [
+      part(terms.slice(0, at + 1), terms.slice(at + 1)),
+      part(terms.slice(-at - 1), terms.slice(0, -at - 1)),
+    ]);
 }

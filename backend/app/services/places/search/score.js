@@ -4,12 +4,16 @@ import { kmToNearest } from "../geography.js";
 const WHOLE_NAME = 1.7;
 const NAME_TYPED = 1.5;
 const FROM_THE_START = 0.8;
-const ALIAS = { whole: -0.6, partial: -2 };
+const WHOLE_TOWN_NAME = 3.2;
+const ALIAS = { whole: -1.2, partial: -1.8, slip: -1 };
 const SLIP = -3.2;
 const IN_AREA = { own: -0.1, nearby: -0.9, unfinished: -0.4 };
-const ROUTABLE = 2;
+const ROUTABLE = 2.5;
 const NEAR = 4.5;
 const NEAR_FADES_KM = 500;
+
+/** A text score from here up means that a whole name was typed. */
+export const WHOLLY_NAMED = 3.5;
 
 /** How a term fits a word: as all of it or its start, and whether only by a slip. */
 function fitOf({ word, equivalents, slips, slipsAreStarts }, other) {
@@ -42,7 +46,7 @@ function areaCost(term, place) {
 }
 
 /** How well the terms spell `name`, with those left over naming the area. */
-function nameScore(terms, order, name, areaCostOf, isAlias) {
+function nameScore({ terms, order, areaCostOf, wholeName }, name, isAlias) {
   const words = name.split(" ");
   const taken = new Set();
   let [score, lettersTyped, wholeWords] = [0, 0, 0];
@@ -55,12 +59,12 @@ function nameScore(terms, order, name, areaCostOf, isAlias) {
     taken.add(fit.at);
     lettersTyped += fit.whole ? words[fit.at].length : terms[position].word.length;
     wholeWords += fit.whole ? 1 : 0;
-    score += fit.slip ? SLIP : 0;
+    score += fit.slip ? SLIP + (isAlias ? ALIAS.slip : 0) : 0;
   }
   if (taken.size === 0) return -Infinity;
   const isWhole = wholeWords === words.length;
   // One or two letters are more likely a start than all of a tiny place's name.
-  if (isWhole) score += WHOLE_NAME * Math.min(1, name.length / 4);
+  if (isWhole) score += wholeName * Math.min(1, name.length / 4);
   if (taken.has(0)) score += FROM_THE_START;
   if (isAlias) score += isWhole ? ALIAS.whole : ALIAS.partial;
   return score + (NAME_TYPED * lettersTyped) / (name.length - words.length + 1);
@@ -75,14 +79,13 @@ export function textScore(place, terms) {
     (first, second) => terms[second].word.length - terms[first].word.length,
   );
   const forms = terms.flatMap(({ word, equivalents, slips }) => [word, ...equivalents, ...slips]);
+  const wholeName = place.kind === "town" ? WHOLE_TOWN_NAME : WHOLE_NAME;
+  const match = { terms, order, areaCostOf, wholeName };
   const best = (names, isAlias) =>
     names
       .split("|")
       .filter((name) => forms.some((form) => name.includes(form)))
-      .reduce(
-        (most, name) => Math.max(most, nameScore(terms, order, name, areaCostOf, isAlias)),
-        -Infinity,
-      );
+      .reduce((most, name) => Math.max(most, nameScore(match, name, isAlias)), -Infinity);
   return Math.max(best(place.names, false), best(place.aliases, true));
 }
 

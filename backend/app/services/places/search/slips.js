@@ -21,12 +21,14 @@ function neighboursOf(word) {
 
 /**
  * Gives each term the words of `indexes` that it may be a slip of. The last may be unfinished, so
- * when it is long enough to tell, its slips are the starts of words.
+ * when it is long enough to tell, its slips are the starts of words. Three letters are too few to
+ * tell a slip by, unless `anyLength` says that nothing else was found.
  */
-export function withSlips(reading, indexes, known) {
+export function withSlips(reading, { indexes, known, anyLength }) {
+  const shortest = anyLength ? SHORTEST_WORD : SHORTEST_WORD + 1;
   const terms = reading.terms.map((term, position) => {
     const { word } = term;
-    const fits = word.length >= SHORTEST_WORD && word.length <= LONGEST_WORD && !/\d/.test(word);
+    const fits = word.length >= shortest && word.length <= LONGEST_WORD && !/\d/.test(word);
     if (!fits || position < reading.terms.length - MOST_TERMS) return term;
     const slipsAreStarts = position === reading.terms.length - 1 && word.length >= SHORTEST_PREFIX;
     const key = `${word} ${slipsAreStarts}`;
