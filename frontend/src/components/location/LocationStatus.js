@@ -1,3 +1,28 @@
+import { useLocationAccess } from "../../hooks/useLocationAccess";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import Pill from "../ui/Pill";
+import OpenSettingsButton, { canOpenSettings } from "./OpenSettingsButton";
+import { EXPLANATIONS } from "./explanations";
+
+/** Shows the permission's state, and never asks for it. */
 export default function LocationStatus() {
-  return null;
+  const { access } = useLocationAccess();
+  const { status, message, hasSettings } = EXPLANATIONS[access] ?? {};
+  const isGranted = access === "granted";
+  return (
+    <Card
+      title="Location"
+      aside={status && <Pill label={status} tone={isGranted ? "success" : "neutral"} />}
+    >
+      <AppText variant="small" tone="secondary">
+        Used only while you track a drive, and once when you look up nearby prices. Everything else
+        works without it.
+      </AppText>
+      {hasSettings && <AppText variant="small">{message}</AppText>}
+      {canOpenSettings && (isGranted || hasSettings) && (
+        <OpenSettingsButton variant="secondary" access={access} />
+      )}
+    </Card>
+  );
 }

@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+
+/** Stands in for a location feature that was reached without Pro, so that nothing is asked. */
+export default function ProOnly({ message }) {
+  const navigation = useNavigation();
+  return (
+    <Card title="Part of Pro">
+      <AppText tone="secondary">{message}</AppText>
+      <Button label="See Pro" onPress={() => navigation.navigate("Paywall")} />
+    </Card>
+  );
+}

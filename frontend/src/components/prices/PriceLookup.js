@@ -1,0 +1,47 @@
+import { useNearbyPrices } from "../../hooks/useNearbyPrices";
+import { PURPOSES } from "../location/explanations";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Waiting from "../ui/Waiting";
+import NoPrices from "./NoPrices";
+import StationList from "./StationList";
+
+const STALE = {
+  title: "No recent prices",
+  message: "There are stations near you, but none has a price for this fuel from the last 14 days.",
+};
+const UNSUPPORTED = {
+  title: "Not available here",
+  message: "There are no official prices for the area around you.",
+};
+
+/** Takes a position as it mounts, so render it only once location is allowed. */
+export default function PriceLookup({ form, onNoFix, onDone }) {
+  const { isLocating, query } = useNearbyPrices(form.reading.energyType, onNoFix);
+
+  if (query.data) {
+    const { stations, coverage } = query.data;
+    if (stations.length > 0) return <StationList {...{ form, stations, onDone }} />;
+    return <NoPrices {...(coverage === "stale" ? STALE : UNSUPPORTED)} onManual={onDone} />;
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <NoPrices
+        title="Prices did not load"
+        message={query.error.message}
+        onRetry={query.refetch}
+        onManual={onDone}
+      />
+    );
+  }
+  return (
+    <Card>
+      <Waiting label={isLocating ? "Finding your position" : "Looking up prices"} />
+      <AppText variant="small" tone="secondary">
+        {PURPOSES.prices.why}
+      </AppText>
+      <Button variant="secondary" label={PURPOSES.prices.manualLabel} onPress={onDone} />
+    </Card>
+  );
+}

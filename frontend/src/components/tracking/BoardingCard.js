@@ -1,0 +1,40 @@
+import { AWAITED_RIDE, WHOLE_RIDE, isBlank, rideStage } from "@tripcost/domain";
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { changeRide } from "../../store/driveSlice";
+import { space } from "../../theme";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import Segmented from "../ui/Segmented";
+
+const OPTIONS = { fromStart: "In the car", awaited: "Joins later" };
+const RIDES = { fromStart: WHOLE_RIDE, awaited: AWAITED_RIDE };
+
+/** Before the start: who is aboard, and who will be picked up. */
+export default function BoardingCard({ draft }) {
+  const dispatch = useDispatch();
+  const people = draft.participants.filter(({ name }) => !isBlank(name));
+  if (people.length < 2) return null;
+  return (
+    <Card title="Who is in the car now?">
+      <AppText variant="small" tone="secondary">
+        Each person shares the fuel or charging for the distance that they ride.
+      </AppText>
+      {people.map((person) => (
+        <View key={person.id} style={{ gap: space.xxs }}>
+          <AppText aria-hidden variant="strong">
+            {person.name}
+          </AppText>
+          <Segmented
+            bare
+            label={`${person.name} at the start`}
+            options={OPTIONS}
+            value={rideStage(person)}
+            onChange={(stage) => dispatch(changeRide(draft.id, person.id, () => RIDES[stage]))}
+          />
+        </View>
+      ))}
+    </Card>
+  );
+}

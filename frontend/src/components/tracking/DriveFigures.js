@@ -1,0 +1,13 @@
+import { useElapsed } from "../../hooks/useElapsed";
+import { showKm } from "../../services/display";
+import Row from "../ui/Row";
+import StatTile from "../ui/StatTile";
+
+export default function DriveFigures({ drive, unit }) {
+  return (
+    <Row>
+      <StatTile label="Distance" value={showKm(drive.distanceKm, unit)} />
+      <StatTile label="Elapsed time" value={useElapsed(drive)} />
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import { useDispatch } from "react-redux";
+
+import { useRecordRequest } from "../../hooks/useRecordRequest";
+import { planInstead } from "../../store/driveSlice";
+import Screen from "../layout/Screen";
+import PeopleCard from "../people/PeopleCard";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import ErrorText from "../ui/ErrorText";
+import Notice from "../ui/Notice";
+import VehiclePicker from "../vehicles/VehiclePicker";
+import BoardingCard from "./BoardingCard";
+import TrackingGate from "./TrackingGate";
+
+export default function DriveSetup({ form, header }) {
+  const { draft, reading, check } = form;
+  const dispatch = useDispatch();
+  const { isOpen, open, error, scrollRef, gate } = useRecordRequest(draft.id);
+
+  if (isOpen) {
+    return (
+      <Screen header={header} scrollRef={scrollRef}>
+        <TrackingGate {...gate} onManual={() => dispatch(planInstead(draft.id))} />
+      </Screen>
+    );
+  }
+
+  const isValid = !reading.vehicle.error && reading.arePeopleValid;
+  const footer = (
+    <>
+      <Notice tone="danger" message={error?.message} />
+      <ErrorText message={check.isRevealed && !isValid && "Check the vehicle and the people."} />
+      <Button icon="play" label="Start drive" onPress={isValid ? open : check.reveal} />
+    </>
+  );
+  return (
+    <Screen {...{ header, footer, scrollRef }}>
+      <VehiclePicker form={form} />
+      <PeopleCard form={form} />
+      <BoardingCard draft={draft} />
+      <AppText variant="small" tone="secondary">
+        The price and any extras come after the drive.
+      </AppText>
+    </Screen>
+  );
+}

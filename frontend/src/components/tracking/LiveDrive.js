@@ -1,0 +1,90 @@
+import { rideStage } from "@tripcost/domain";
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useAction } from "../../hooks/useAction";
+import { useRecordRequest } from "../../hooks/useRecordRequest";
+import { selectDraftWriteProblem } from "../../store/draftsSlice";
+import { finishDrive, pauseDrive } from "../../store/driveSlice";
+import Screen from "../layout/Screen";
+import MapFrame from "../map/MapFrame";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import ConfirmDialog from "../ui/ConfirmDialog";
+import Notice from "../ui/Notice";
+import DiscardDrive from "./DiscardDrive";
+import DriveFigures from "./DriveFigures";
+import DriveNotices from "./DriveNotices";
+import RiderRow from "./RiderRow";
+import TrackingGate from "./TrackingGate";
+
+export default function LiveDrive({ form: { draft, reading, edit }, drive, header }) {
+  const dispatch = useDispatch();
+  const draftProblem = useSelector(selectDraftWriteProblem);
+  const { isOpen, open, scrollRef, gate } = useRecordRequest(draft.id);
+  const finish = useAction(finishDrive);
+  const [heldFinish, setHeldFinish] = useState(null);
+
+  const isRecording = drive.recordingSince !== null;
+  const riders = reading.counted.length > 1 ? reading.counted : [];
+  const awaited = riders.filter((person) => rideStage(person) === "awaited");
+  const askToFinish = awaited.length > 0 ? setHeldFinish : finish.mutate;
+  const finishByHand = () => askToFinish({ isManual: true });
+
+  // Finish stays out of the footer, where a second tap on Start would land on it.
+  const footer = isRecording ? (
+    <Button icon="pause" label="Pause" onPress={() => dispatch(pauseDrive())} />
+  ) : (
+    <Button icon="play" label="Resume" onPress={open} />
+  );
+  return (
+    <Screen header={header} scrollRef={scrollRef} footer={!isOpen && footer}>
+      {isOpen && <TrackingGate {...gate} onManual={finishByHand} />}
+      <DriveFigures drive={drive} unit={draft.manualDistance.unit} />
+      {!isOpen && <DriveNotices drive={drive} onManual={finishByHand} />}
+      <MapFrame label="Map of the drive so far" line={drive.line} />
+      <Button
+        variant="accent"
+        icon="flag-checkered"
+        label="Finish"
+        busy={finish.isPending}
+        onPress={() => askToFinish({ isManual: false })}
+      />
+      {finish.error ? (
+        <Notice
+          tone="danger"
+          title="The drive is paused, not finished"
+          message={finish.error.message}
+        />
+      ) : (
+        <Notice tone="danger" title="Pickups and drop-offs are not saved" message={draftProblem}>
+          <Button variant="link" label="Save again" onPress={() => edit(() => {})} />
+        </Notice>
+      )}
+      {isRecording && drive.isForegroundOnly && (
+        <Notice message="Keep the app on screen. Here it cannot record in the background, so that stretch would count as a straight line." />
+      )}
+      {riders.length > 0 && (
+        <Card title="People">
+          {riders.map((person) => (
+            <RiderRow key={person.id} draft={draft} person={person} />
+          ))}
+        </Card>
+      )}
+      <DiscardDrive />
+      {heldFinish && (
+        <ConfirmDialog
+          title="Finish without a pickup?"
+          message={`Never picked up, and so counted as riding nothing: ${awaited.map(({ name }) => name).join(", ")}.`}
+          variant="primary"
+          confirmLabel="Finish anyway"
+          onConfirm={() => {
+            finish.mutate(heldFinish);
+            setHeldFinish(null);
+          }}
+          onCancel={() => setHeldFinish(null)}
+        />
+      )}
+    </Screen>
+  );
+}

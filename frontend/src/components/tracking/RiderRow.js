@@ -1,0 +1,71 @@
+import { droppedOffAt, pickedUpAt, rideStage, rideUndone } from "@tripcost/domain";
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { showKm } from "../../services/display";
+import { changeRide } from "../../store/driveSlice";
+import { space, themedStyles } from "../../theme";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import Pill from "../ui/Pill";
+import Row from "../ui/Row";
+
+const STAGES = {
+  fromStart: { pill: "In the car", tone: "success", undo: "Joins later" },
+  awaited: { pill: "Joins later", tone: "warning", undo: "Aboard from the start" },
+  pickedUp: { pill: "In the car", tone: "success", undo: "Undo pickup" },
+  droppedOff: { pill: "Dropped off", tone: "neutral", undo: "Undo drop-off" },
+};
+
+function describeRide({ pickupKm, dropoffKm }, stage, unit) {
+  if (stage === "awaited") return "Not picked up yet";
+  const from = pickupKm === null ? "the start" : showKm(Number(pickupKm), unit);
+  return dropoffKm === null ? `From ${from}` : `From ${from} to ${showKm(Number(dropoffKm), unit)}`;
+}
+
+/** Pickup and Drop-off keep their places, so that a double tap cannot do both. */
+export default function RiderRow({ draft, person }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const stage = rideStage(person);
+  const { pill, tone, undo } = STAGES[stage];
+  const action = (label, change) => ({
+    label,
+    "aria-label": `${label}: ${person.name}`,
+    onPress: () => dispatch(changeRide(draft.id, person.id, change)),
+  });
+  return (
+    <View style={styles.rider}>
+      <Row accessible spread>
+        <View style={styles.words}>
+          <AppText variant="strong">{person.name}</AppText>
+          <AppText variant="small" tone="secondary">
+            {describeRide(person, stage, draft.manualDistance.unit)}
+          </AppText>
+        </View>
+        <Pill label={pill} tone={tone} />
+      </Row>
+      <Row>
+        <Button
+          variant={stage === "awaited" ? "accent" : "secondary"}
+          disabled={stage !== "awaited"}
+          style={styles.button}
+          {...action("Pickup", (_, km) => pickedUpAt(km))}
+        />
+        <Button
+          variant="secondary"
+          disabled={person.dropoffKm !== null}
+          style={styles.button}
+          {...action("Drop-off", (ride, km) => droppedOffAt(km, ride))}
+        />
+      </Row>
+      <Button variant="link" icon="rotate-left" {...action(undo, rideUndone)} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  rider: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
+  words: { flexShrink: 1 },
+  button: { flexGrow: 1 },
+}));

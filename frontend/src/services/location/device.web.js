@@ -1,0 +1,73 @@
+// The browser's own API. expo-location's web layer drops a watcher's errors, and mixes up its ids.
+import { toFix } from "./toFix";
+
+const PERMISSION_DENIED = 1;
+
+/** The last call's outcome, and what the browser said of the permission then. */
+let lastCall = null;
+
+async function browserState() {
+  const status = await navigator.permissions?.query({ name: "geolocation" });
+  return status?.state ?? "prompt";
+}
+
+async function noteOutcome(error) {
+  lastCall = { wasRefused: error?.code === PERMISSION_DENIED, state: await browserState() };
+}
+
+export async function readPermission() {
+  if (!window.isSecureContext) return "insecure";
+  if (!navigator.geolocation) return "unavailable";
+  const state = await browserState();
+  if (lastCall?.state !== state) lastCall = null;
+
+  if (state === "denied") return "blocked";
+  // A site that is allowed and still refused is in a browser that the system keeps from location.
+  if (state === "granted") return lastCall?.wasRefused ? "servicesOff" : "granted";
+  // After a dismissed prompt, and in Safari after any answer, the state is still "prompt".
+  if (lastCall) return lastCall.wasRefused ? "denied" : "granted";
+  return "notAsked";
+}
+
+async function currentPosition(options) {
+  const { position, error } = await new Promise((resolve) =>
+    navigator.geolocation.getCurrentPosition(
+      (found) => resolve({ position: found }),
+      (failure) => resolve({ error: failure }),
+      options,
+    ),
+  );
+  await noteOutcome(error);
+  return position;
+}
+
+/** A browser prompts only for a position. Its time limit starts once the prompt is answered. */
+export const promptForPermission = () => currentPosition({ maximumAge: Infinity, timeout: 1000 });
+
+/** No page can open the browser's settings. */
+export const openLocationSettings = null;
+
+export async function readFix(timeout) {
+  const position = await currentPosition({ maximumAge: 0, timeout });
+  return position ? toFix(position) : null;
+}
+
+let watchId = null;
+
+export async function stopFixes() {
+  if (watchId !== null) navigator.geolocation.clearWatch(watchId);
+  watchId = null;
+}
+
+/** Starts the fixes, or starts them again. Resolves to whether they go on in the background. */
+export async function startFixes({ onFix, onFailure }) {
+  await stopFixes();
+  watchId = navigator.geolocation.watchPosition(
+    // A position that has not changed keeps its old time, though it holds now.
+    (position) => onFix({ ...toFix(position), t: Math.max(position.timestamp, Date.now()) }),
+    // A watcher outlives every other error.
+    (error) => error.code === PERMISSION_DENIED && noteOutcome(error).then(onFailure),
+    { enableHighAccuracy: true, maximumAge: 0 },
+  );
+  return false;
+}

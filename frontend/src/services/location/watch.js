@@ -1,0 +1,81 @@
+import { isUsableFix } from "@tripcost/domain";
+
+import { isEnoughFor, readAccess } from "./access";
+import { onAppReturn } from "./appReturn";
+import { startFixes, stopFixes } from "./device";
+
+const CHECK_EVERY_MS = 5000;
+const RESTART_AFTER_MS = 20_000;
+const NO_FIX_AFTER_MS = 30_000;
+
+// Starts and stops take turns, so that a slow start can never outlive the stop that followed it.
+let lastChange = Promise.resolve();
+function inOrder(change) {
+  lastChange = lastChange.then(change, change);
+  return lastChange;
+}
+
+/** Also ends the updates that a killed app left registered with the system. */
+export const switchLocationOff = () => inOrder(stopFixes);
+
+/**
+ * Delivers usable fixes until the returned function is called, and restarts a watcher that fails
+ * or falls silent. `onSignal` gets changes to `{ hasNoFix, isForegroundOnly }`.
+ */
+export function watchDrive({ onFix, onSignal, onAccessLost }) {
+  let isWatching = true;
+  let hasFailed = false;
+  let hasNoFix = false;
+  let lastFixAt = Date.now();
+  let lastStartAt;
+
+  function setHasNoFix(value) {
+    if (value !== hasNoFix) onSignal({ hasNoFix: value });
+    hasNoFix = value;
+  }
+
+  async function checkAccess() {
+    const access = await readAccess();
+    const isEnough = isEnoughFor("tracking", access);
+    if (isWatching && !isEnough) onAccessLost(access);
+    return isEnough;
+  }
+
+  const listener = {
+    onFix(fix) {
+      if (!isWatching || !isUsableFix(fix)) return;
+      lastFixAt = Date.now();
+      setHasNoFix(false);
+      onFix(fix);
+    },
+    onFailure() {
+      hasFailed = true;
+      checkAccess();
+    },
+  };
+
+  function start() {
+    hasFailed = false;
+    lastStartAt = Date.now();
+    inOrder(async () => {
+      if (isWatching) onSignal({ isForegroundOnly: !(await startFixes(listener)) });
+    }).catch(listener.onFailure);
+  }
+
+  // Android reports no error when location is switched off: the fixes just stop.
+  const timer = setInterval(async () => {
+    const now = Date.now();
+    setHasNoFix(now - lastFixAt >= NO_FIX_AFTER_MS);
+    const isSilent = now - Math.max(lastFixAt, lastStartAt) >= RESTART_AFTER_MS;
+    if ((hasFailed || isSilent) && (await checkAccess())) start();
+  }, CHECK_EVERY_MS);
+  const stopListening = onAppReturn(checkAccess);
+  start();
+
+  return function stop() {
+    isWatching = false;
+    clearInterval(timer);
+    stopListening();
+    return switchLocationOff();
+  };
+}

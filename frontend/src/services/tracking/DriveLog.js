@@ -1,0 +1,71 @@
+// What the device holds of the drive in progress. docs/location.md has the format.
+import { chunkSchema, packPoints, unpackPoints } from "@tripcost/domain";
+import { z } from "zod";
+
+import { listKeys, readRecord, readRecords, removeRecord, writeRecord } from "../storage/records";
+
+const DRIVE_KEY = "drive";
+const CHUNK_PREFIX = "track:";
+const CHUNK_POINTS = 60;
+
+const driveSchema = z.object({
+  draftId: z.string(),
+  isRecording: z.boolean(),
+  segment: z.number(),
+  distanceKm: z.number().min(0),
+  bridgedKm: z.number(),
+  elapsedMs: z.number(),
+});
+
+// Padded, so that the keys sort in the order they were written.
+const chunkKey = (index) => CHUNK_PREFIX + String(index).padStart(6, "0");
+
+export const readStoredDrive = () => readRecord(DRIVE_KEY, driveSchema);
+
+export async function eraseStoredDrive() {
+  await removeRecord(DRIVE_KEY);
+  await Promise.all((await listKeys(CHUNK_PREFIX)).map(removeRecord));
+}
+
+/** Appends points. Only the newest chunk is ever rewritten, so a write stays small. */
+export class DriveLog {
+  #nextIndex;
+  #open = null;
+  #unwritten = new Set();
+  #lastWrite = Promise.resolve();
+
+  constructor(nextIndex = 0) {
+    this.#nextIndex = nextIndex;
+  }
+
+  /** The stored points, and a log that goes on after them. */
+  static async reopen() {
+    const keys = await listKeys(CHUNK_PREFIX);
+    const points = (await readRecords(keys, chunkSchema)).flatMap(unpackPoints);
+    const lastIndex = Number(keys[keys.length - 1]?.slice(CHUNK_PREFIX.length) ?? -1);
+    return { points, log: new DriveLog(lastIndex + 1) };
+  }
+
+  append(point) {
+    const points = this.#open?.points;
+    if (!points || points.length === CHUNK_POINTS || points[0].segment !== point.segment) {
+      this.#open = { key: chunkKey(this.#nextIndex++), points: [] };
+    }
+    this.#open.points.push(point);
+    this.#unwritten.add(this.#open);
+  }
+
+  /** Stores the new points, then `drive`. What fails is written again by the next call. */
+  write(drive) {
+    const writeNow = async () => {
+      for (const chunk of [...this.#unwritten]) {
+        const { length } = chunk.points;
+        await writeRecord(chunk.key, packPoints(chunk.points));
+        if (chunk.points.length === length) this.#unwritten.delete(chunk);
+      }
+      await writeRecord(DRIVE_KEY, drive);
+    };
+    this.#lastWrite = this.#lastWrite.then(writeNow, writeNow);
+    return this.#lastWrite;
+  }
+}
