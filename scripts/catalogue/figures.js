@@ -3,7 +3,7 @@ import { flipConsumption } from "../../domain/money/units.js";
 /** Why a row is left out, in the words of the build's report. */
 export const REASONS = {
   tooOld: "model year before 2010",
-  otherFuel: "runs on a fuel that the app does not price",
+  otherFuel: "no fuel that the app prices",
   plugIn: "plug-in hybrid, whose figure assumes a charged battery",
   noFigure: "no consumption figure",
   unitsDisagree: "figure disagrees with the same row in another unit",

@@ -7,6 +7,8 @@ const NUMBER = /^\d*[.,]?\d+$/;
 
 const tidy = (heading) => heading.toLowerCase().replace(/\s+/g, " ");
 
+const missingColumn = ([heading]) => new InputError(`It has no "${heading}" column.`);
+
 /** A cell's figure: `undefined` where the table gives none. */
 export function figureIn(cell) {
   if (MISSING.test(cell)) return undefined;
@@ -18,7 +20,10 @@ export function figureIn(cell) {
  * The rows of a table as `{ field: cell }`. `columns` gives each field's headings, of which the
  * table must have one. The fields in `optionalColumns` are blank where it has none.
  */
-export function readTable(text, { delimiter, columns, optionalColumns = {} }) {
+export function readTable(text, { columns, optionalColumns = {} }) {
+  // A spreadsheet saves with its own locale's separator, which shows after the make's heading.
+  const [, delimiter] = new RegExp(`\\b${columns.make[0]}[" ]*([,;\\t])`, "i").exec(text) ?? [];
+  if (!delimiter) throw missingColumn(columns.make);
   const lines = parse(text, {
     delimiter,
     bom: true,
@@ -33,11 +38,7 @@ export function readTable(text, { delimiter, columns, optionalColumns = {} }) {
   const headerAt = lines.findIndex((line) => placeIn(line, columns.make) >= 0);
   const header = lines[headerAt] ?? [];
   for (const headings of Object.values(columns)) {
-    if (placeIn(header, headings) < 0) {
-      throw new InputError(
-        `It has no "${headings[0]}" column in a "${delimiter}"-separated table.`,
-      );
-    }
+    if (placeIn(header, headings) < 0) throw missingColumn(headings);
   }
 
   const places = Object.entries({ ...columns, ...optionalColumns }).map(([field, headings]) => [

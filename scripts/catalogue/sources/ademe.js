@@ -66,5 +66,5 @@ function toReading(row) {
 /** Reads ADEME's Car Labelling table. */
 export function readAdeme(bytes) {
   const text = new TextDecoder().decode(bytes);
-  return readTable(text, { delimiter: ";", columns: COLUMNS }).flatMap(endsOf).map(toReading);
+  return readTable(text, { columns: COLUMNS }).flatMap(endsOf).map(toReading);
 }

@@ -44,8 +44,9 @@ function driveOf({ technology, engine }) {
 function toReading(row) {
   // A shared base model, such as "Golf/GTI", would make every Golf a GTI.
   const car = { make: row.make, labels: [row.model, row.baseModel.split("/")[0]] };
-  if (!/^\d{4}$/.test(row.year)) throw new InputError(`"${row.year}" is not a model year.`);
-  if (Number(row.year) < FIRST_YEAR) return { ...car, dropped: REASONS.tooOld };
+  const year = figureIn(row.year);
+  if (!year) throw new InputError(`${row.make} ${row.model} has no model year.`);
+  if (year < FIRST_YEAR) return { ...car, dropped: REASONS.tooOld };
   const energyType = energyTypeOf(row.fuel);
   if (!energyType) return { ...car, dropped: REASONS.otherFuel };
 
@@ -54,7 +55,7 @@ function toReading(row) {
     ...car,
     energyType,
     drive: driveOf(row),
-    years: [Number(row.year)],
+    years: [year],
     consumption: figures.consumption,
     source: "EPA",
     cycle: "EPA",
@@ -66,5 +67,5 @@ function toReading(row) {
 export function readEpa(bytes) {
   const table = unzipSync(bytes)["vehicles.csv"];
   if (!table) throw new InputError("It holds no vehicles.csv.");
-  return readTable(strFromU8(table), { delimiter: ",", columns: COLUMNS }).map(toReading);
+  return readTable(strFromU8(table), { columns: COLUMNS }).map(toReading);
 }

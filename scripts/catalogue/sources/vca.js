@@ -1,3 +1,5 @@
+import { InputError } from "#domain";
+
 import { REASONS, faultIn, fuelOfBiFuelRow } from "../figures.js";
 import { figureIn, readTable } from "../table.js";
 
@@ -61,6 +63,13 @@ function driveOf({ fuel, powertrain = "" }) {
   if (/hybrid|electric\b/i.test(`${fuel} ${powertrain}`)) return "hybrid";
 }
 
+function cycleOf({ scheme = "NEDC" }) {
+  const cycle = scheme.toUpperCase();
+  if (cycle !== "NEDC" && cycle !== "WLTP")
+    throw new InputError(`"${scheme}" is not a test cycle.`);
+  return cycle;
+}
+
 function toReading(row, year) {
   const car = { make: row.make, labels: [row.model, row.description] };
   const energyType = energyTypeOf(row);
@@ -75,7 +84,7 @@ function toReading(row, year) {
     years: [year],
     consumption: figures.consumption,
     source: "VCA",
-    cycle: /wltp/i.test(row.scheme ?? "") ? "WLTP" : "NEDC",
+    cycle: cycleOf(row),
     dropped: faultIn({ ...figures, energyType }),
   };
 }
@@ -84,5 +93,5 @@ function toReading(row, year) {
 export function readVca(bytes, year) {
   const text = new TextDecoder(year < FIRST_UTF8_YEAR ? "windows-1252" : "utf-8").decode(bytes);
   const layout = year < FIRST_WLTP_YEAR ? NEDC_LAYOUT : WLTP_LAYOUT;
-  return readTable(text, { delimiter: ",", ...layout }).map((row) => toReading(row, year));
+  return readTable(text, layout).map((row) => toReading(row, year));
 }

@@ -109,6 +109,17 @@ test("a title, empty rows and a Windows accent change nothing", () => {
   assert.deepEqual([reading.labels[0], reading.consumption, others], ["Mégane", 4, []]);
 });
 
+test("a table that a spreadsheet saved with semicolons and decimal commas reads the same", () => {
+  const table = nedcFile("KIA,Rio,1.4,Diesel,4.1,68.9,108,");
+  const saved = String(table).replaceAll(",", ";").replace("4.1;68.9", "4,1;68,9");
+  assert.deepEqual(readVca(Buffer.from(saved), 2016), readVca(table, 2016));
+});
+
+test("an unknown test cycle stops the build", () => {
+  const file = wltpFile("KIA,Rio,1.2,Petrol,,JC08,5.5,51.4,125,,");
+  assert.throws(() => readVca(file, 2022), /"JC08" is not a test cycle/);
+});
+
 test("a cell that is no number stops the build and is named", () => {
   assert.throws(() => readVca(nedcFile("KIA,Rio,1.4,Diesel,4.0 l,70.6,105,"), 2016), /"4.0 l"/);
 });
