@@ -1,3 +1,4 @@
+const location = require("./config/location");
 const settings = require("./config/settings");
 const { version } = require("./package.json");
 
@@ -44,7 +45,8 @@ module.exports = {
     },
     // Trips hold names and where people drove, so they stay out of Google's backup.
     allowBackup: false,
-    blockedPermissions: UNUSED_PERMISSIONS,
+    permissions: location.android.permissions,
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...location.android.blockedPermissions],
   },
   web: { output: "single", lang: "en", favicon: image("favicon") },
   plugins: [
@@ -63,5 +65,6 @@ module.exports = {
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: settings.ANDROID_MAPS_API_KEY }],
     ["./config/withStorageLimit", { megabytes: 512 }],
+    ...location.plugins,
   ],
 };

@@ -76,13 +76,18 @@ describe("the phone configuration", () => {
     assert.equal(limit.value, "512");
   });
 
-  test("asks for no permission beyond the network, the store and location while in use", () => {
-    const allowed =
-      /^(INTERNET|BILLING|VIBRATE|ACCESS_(COARSE|FINE)_LOCATION|FOREGROUND_SERVICE(_LOCATION)?)$/;
-    assert.deepEqual(
-      store.permissions.filter((name) => !allowed.test(name)),
-      [],
-    );
+  test("asks for location only while in use, and for nothing else that prompts the user", () => {
+    assert.deepEqual(store.permissions.toSorted(), [
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "BILLING",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_LOCATION",
+      "INTERNET",
+      "RECEIVE_BOOT_COMPLETED",
+      "VIBRATE",
+    ]);
+    assert.deepEqual(store.infoPlist.UIBackgroundModes, ["location"]);
     assert.deepEqual(
       Object.keys(store.infoPlist).filter((key) => key.endsWith("UsageDescription")),
       ["NSLocationWhenInUseUsageDescription"],
