@@ -49,6 +49,8 @@ export async function openDatabase(config) {
     acquireConnectionTimeout: CONNECT_TIMEOUT_MS,
     // Otherwise the message of a failed query holds its values.
     compileSqlOnError: false,
+    // Knex would print lost connections outside the log. The query that meets one throws anyway.
+    log: { warn() {} },
   });
   try {
     await migrate(db);
@@ -59,6 +61,24 @@ export async function openDatabase(config) {
     });
   }
   return db;
+}
+
+/**
+ * Makes `(db, key) => row` for a query so frequent that Knex's building and preparing it each time
+ * would cost more than running it.
+ */
+export function preparedLookup(sql) {
+  const statements = new WeakMap();
+  return async function lookUp(db, key) {
+    if (!isSqlite(db)) return (await db.raw(sql, [key])).rows[0];
+    const connection = await db.client.acquireConnection();
+    try {
+      if (!statements.has(connection)) statements.set(connection, connection.prepare(sql));
+      return statements.get(connection).get(key);
+    } finally {
+      db.client.releaseConnection(connection);
+    }
+  };
 }
 
 /** Empties SQLite's write-ahead log, which holds earlier versions of changed rows. */

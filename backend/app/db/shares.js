@@ -1,6 +1,7 @@
+import { preparedLookup } from "./database.js";
+
 const CONTENT = ["expires_at", "token_hash", "payload", "payments", "drawing"];
 const READ = ["id", ...CONTENT];
-const FIND_SQL = `select ${READ.join(", ")} from shares where id = ?`;
 const ERASED = Object.fromEntries([...CONTENT, "spacer"].map((column) => [column, null]));
 
 function fromRow(row) {
@@ -20,12 +21,9 @@ function fromRow(row) {
 const asJsonColumns = (content) =>
   Object.fromEntries(Object.entries(content).map(([key, value]) => [key, JSON.stringify(value)]));
 
-export async function findShare(db, id) {
-  // Every page view runs this, and the query builder would nearly double its time.
-  const result = await db.raw(FIND_SQL, [id]);
-  const [row] = result.rows ?? result;
-  return fromRow(row);
-}
+const findRow = preparedLookup(`select ${READ.join(", ")} from shares where id = ?`);
+
+export const findShare = async (db, id) => fromRow(await findRow(db, id));
 
 /** Stores a link with its `payload`, `payments` and `drawing`. False if the id is taken. */
 export async function insertShare(db, { id, tokenHash, expiresAt, ...content }) {

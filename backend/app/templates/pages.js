@@ -14,7 +14,10 @@ const eta = new Eta({
   rmWhitespace: true,
 });
 
-const STYLE = readFileSync(new URL("page.css", import.meta.url), "utf8").replace(/\s+/g, " ");
+const STYLE = readFileSync(new URL("page.css", import.meta.url), "utf8").replace(
+  /\s*([{};])\s*/g,
+  "$1",
+);
 
 // The data: image is an empty icon, which saves the browser a request for one.
 export const CONTENT_POLICY = [

@@ -16,12 +16,14 @@ const PAGE_HEADERS = {
   vary: "Accept-Encoding",
 };
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+// Sized for a page of a few kilobytes: the default buffers take longer to clear than to use.
+const FAST_GZIP = { level: 1, windowBits: 12, memLevel: 6, chunkSize: 4000 };
 const OUTDATED_CLAIM_CODES = ["outdated", "unknown_participant", "nothing_to_pay"];
 
 function sendPage(reply, html) {
   reply.headers(PAGE_HEADERS);
   if (!ACCEPTS_GZIP.test(reply.request.headers["accept-encoding"])) return reply.send(html);
-  return reply.header("content-encoding", "gzip").send(gzipSync(html, { level: 1 }));
+  return reply.header("content-encoding", "gzip").send(gzipSync(html, FAST_GZIP));
 }
 
 /** The page that participants open. Only its POST changes anything. */
