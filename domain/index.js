@@ -6,8 +6,20 @@ export { fitToFrame, toSvgPath } from "./geo/frame.js";
 export { decodeLine, encodeLine, simplifyLine } from "./geo/line.js";
 export { MAX_WAYPOINTS, pointSchema } from "./geo/schemas.js";
 
-export { isSameAmount, isZeroAmount, padAmount, sumAmounts } from "./money/amounts.js";
-export { currencyOfRegion, isCurrency, listCurrencies, minorDigits } from "./money/currency.js";
+export {
+  isSameAmount,
+  isZeroAmount,
+  padAmount,
+  smallestAmount,
+  sumAmounts,
+} from "./money/amounts.js";
+export {
+  currencyName,
+  currencyOfRegion,
+  findCurrencies,
+  isCurrency,
+  minorDigits,
+} from "./money/currency.js";
 export * from "./money/fields.js";
 export { costPer100, explainTrip, priceTrip, quoteTrip } from "./money/quote.js";
 export { SPLIT_MODES } from "./money/split.js";

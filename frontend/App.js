@@ -3,7 +3,7 @@ import { useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
-import { KeyboardProvider } from "./src/components/layout/KeyboardRoom";
+import DeviceProviders from "./src/components/layout/DeviceProviders";
 import Root from "./src/navigation/Root";
 import { makeQueryClient } from "./src/services/api/queryClient";
 import { makeStore } from "./src/store";
@@ -15,9 +15,9 @@ export default function App() {
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
-          <KeyboardProvider>
+          <DeviceProviders>
             <Root />
-          </KeyboardProvider>
+          </DeviceProviders>
         </SafeAreaProvider>
       </QueryClientProvider>
     </Provider>

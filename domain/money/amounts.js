@@ -32,3 +32,5 @@ export function sumAmounts(amounts, currency) {
 export const isZeroAmount = (amount) => exact(amount).n === 0n;
 
 export const isSameAmount = (first, second) => exact(first).equals(exact(second));
+
+export const smallestAmount = (currency) => fromMinorUnits(1n, currency);

@@ -5,10 +5,12 @@ import { InputError } from "../InputError.js";
 
 // The Caribbean guilder joined ISO 4217 after the library's table was published.
 const CURRENCIES = new Map(
-  [...iso4217, { code: "XCG", currency: "Caribbean Guilder", digits: 2 }].map((entry) => [
-    entry.code,
-    { code: entry.code, name: entry.currency, digits: entry.digits },
-  ]),
+  [...iso4217, { code: "XCG", currency: "Caribbean Guilder", digits: 2, countries: [] }].map(
+    (entry) => [
+      entry.code,
+      { code: entry.code, name: entry.currency, digits: entry.digits, countries: entry.countries },
+    ],
+  ),
 );
 
 // Each cap is a power of ten that leaves room above the currency's pump prices.
@@ -48,8 +50,23 @@ export function currencyOfRegion(regionCode) {
   return isCurrency(code) ? code : "EUR";
 }
 
-/** The currencies people pay in, as `{ code, name }`: ISO 4217 without metals and funds. */
-export function listCurrencies() {
-  const inUse = new Set([...Object.values(countryToCurrency), ...PRICE_CAPS.keys()]);
-  return [...CURRENCIES.values()].filter(({ code }) => inUse.has(code));
+export const currencyName = (code) => CURRENCIES.get(code).name;
+
+const IN_USE = new Set([...Object.values(countryToCurrency), ...PRICE_CAPS.keys()]);
+
+const fold = (text) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** The currencies people pay in (no metals or funds) whose code, name or country has the text. */
+export function findCurrencies(text) {
+  const wanted = fold(text.trim());
+  // A match in the code comes first, then one in the name, then one in a country.
+  const rank = ({ code, name, countries }) =>
+    [code, name, countries.join()].findIndex((field) => fold(field).includes(wanted));
+  return [...CURRENCIES.values()]
+    .filter((currency) => IN_USE.has(currency.code) && rank(currency) >= 0)
+    .sort((first, second) => rank(first) - rank(second));
 }

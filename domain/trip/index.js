@@ -1,3 +1,4 @@
+export * from "./link.js";
 export * from "./newDraft.js";
 export * from "./paidMarks.js";
 export * from "./readDraft.js";
@@ -8,3 +9,4 @@ export { readOdometerPair, trackPosition } from "./tripDistance.js";
 export * from "./vehicleChoice.js";
 export * from "./vehicleForm.js";
 export * from "./waypoints.js";
+export * from "./route.js";

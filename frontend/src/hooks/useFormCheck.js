@@ -1,34 +1,35 @@
-import { createContext, useContext, useEffect, useMemo, useState } from "react";
+import { createContext, useCallback, useContext, useEffect, useState } from "react";
 
 import { useSettled } from "./useSettled";
 
 const TYPING_PAUSE_MS = 700;
 
-export const FormCheckContext = createContext({ isRevealed: false, invalidInputs: new Set() });
+export const FormCheckContext = createContext({ isRevealed: false, register: () => {} });
 
-/** `reveal()` shows every error of the form, and moves to the first field that has one. */
+/**
+ * `reveal()` shows every error of the form, and moves to the first field that has one.
+ * `hasInvalidField` says whether some field is showing the reason itself.
+ */
 export function useFormCheck() {
   const [isRevealed, setIsRevealed] = useState(false);
-  const [invalidInputs] = useState(() => new Set());
-  return useMemo(() => {
-    function reveal() {
-      setIsRevealed(true);
-      const [first] = invalidInputs;
-      first?.current?.focus();
-    }
-    return { isRevealed, invalidInputs, reveal };
-  }, [isRevealed, invalidInputs]);
+  const [invalidInputs, setInvalidInputs] = useState([]);
+  const register = useCallback((input) => {
+    setInvalidInputs((inputs) => [...inputs, input]);
+    return () => setInvalidInputs((inputs) => inputs.filter((other) => other !== input));
+  }, []);
+
+  function reveal() {
+    setIsRevealed(true);
+    invalidInputs[0]?.current?.focus();
+  }
+  return { isRevealed, hasInvalidField: invalidInputs.length > 0, register, reveal };
 }
 
 /** Holds an error back while its field is untouched, or in the middle of being typed. */
 export function useVisibleError(error, text, inputRef) {
-  const { isRevealed, invalidInputs } = useContext(FormCheckContext);
+  const { isRevealed, register } = useContext(FormCheckContext);
   const isTyped = useSettled(text, TYPING_PAUSE_MS) === text && text !== "";
   const isInvalid = Boolean(error);
-  useEffect(() => {
-    if (!isInvalid) return undefined;
-    invalidInputs.add(inputRef);
-    return () => invalidInputs.delete(inputRef);
-  }, [isInvalid, invalidInputs, inputRef]);
+  useEffect(() => (isInvalid ? register(inputRef) : undefined), [isInvalid, register, inputRef]);
   return isRevealed || isTyped ? error : undefined;
 }

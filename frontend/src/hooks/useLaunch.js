@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { watchConnection } from "../services/api/connection";
-import { launch, selectLaunch } from "../store/launchSlice";
+import { loadDevice, selectLaunch } from "../store/launchSlice";
 import { loadFonts } from "../theme/fonts";
 
 preventAutoHideAsync();
@@ -16,7 +16,7 @@ export function useLaunch() {
 
   useEffect(() => {
     watchConnection();
-    dispatch(launch());
+    dispatch(loadDevice());
     // If they fail to load, the system's fonts stand in.
     const settle = () => setAreFontsSettled(true);
     loadFonts().then(settle, settle);

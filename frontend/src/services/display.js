@@ -7,6 +7,7 @@ import {
   toTypedNumber,
 } from "@tripcost/domain";
 
+import { fromDay } from "./calendarDay";
 import { deviceLocale } from "./locale";
 
 export const ENERGY_LABELS = {
@@ -17,6 +18,8 @@ export const ENERGY_LABELS = {
 };
 
 export const EXTRA_LABELS = { toll: "Toll", parking: "Parking", other: "Other" };
+
+export const SPLIT_LABELS = { equal: "Everyone", passengers: "Passengers", selected: "Selected" };
 
 // Making a formatter costs far more than using one.
 const formatters = new Map();
@@ -69,3 +72,19 @@ export function showDate(date) {
 
 export const showCount = (count, one, many = `${one}s`) =>
   `${showNumber(count)} ${count === 1 ? one : many}`;
+
+/** The given units of a table, as the options of a Segmented. */
+export const unitLabels = (table, units) =>
+  Object.fromEntries(units.map((unit) => [unit, table[unit].label]));
+
+export const showVehicleFacts = ({ energyType, consumption }) =>
+  `${ENERGY_LABELS[energyType]} · ${showConsumption(consumption)}`;
+
+export const showTripDay = ({ date, kind }) =>
+  `${showDate(fromDay(date))} · ${kind === "tracked" ? "Tracked" : "Planned"}`;
+
+/** A route or one of its legs. */
+export function showStretch({ distanceKm, ferryKm, durationMin }, unit) {
+  const ferry = ferryKm > 0 ? ` + ${showKm(ferryKm, unit)} by ferry` : "";
+  return `${showKm(distanceKm, unit)}${ferry} · ${showDuration(durationMin)}`;
+}

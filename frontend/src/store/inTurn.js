@@ -1,8 +1,12 @@
-let lastTurn = Promise.resolve();
-
-/** Runs one read-change-write at a time, so that two quick changes never undo each other. */
-export function inTurn(work) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
+/** Returns a function that runs the work given to it one piece at a time, in order. */
+export function takingTurns() {
+  let lastTurn = Promise.resolve();
+  return (work) => {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => {});
+    return turn;
+  };
 }
+
+/** For each read-change-write of a record, so that two quick changes never undo each other. */
+export const inTurn = takingTurns();

@@ -22,7 +22,7 @@ export const selectLaunch = (state) => state.launch;
 export const dismissUnreadable = () => slice.actions.changed({ unreadableCount: 0 });
 
 /** Reads what the device holds. The app is ready before older trips have been read. */
-export const launch = () => async (dispatch) => {
+export const loadDevice = () => async (dispatch) => {
   try {
     const loaders = [loadSettings, loadVehicles, loadDrafts, loadEntitlement, loadLinkRemovals];
     const [loadOlderTrips] = await Promise.all(

@@ -1,8 +1,6 @@
 // Browsers bring the field in use into view by themselves.
 import { ScrollView, View } from "react-native";
 
-export { Fragment as KeyboardProvider } from "react";
-
 export function FormScrollView({ bottomOffset, extraKeyboardSpace, ...props }) {
   return <ScrollView {...props} />;
 }

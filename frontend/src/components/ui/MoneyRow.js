@@ -5,10 +5,10 @@ import AppText from "./AppText";
 import Row from "./Row";
 
 /** A name at the left and an amount at the right, under a hairline. `children` go beneath. */
-export default function MoneyRow({ name, detail, amount, children }) {
+export default function MoneyRow({ name, detail, amount, testID, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View testID={testID} style={styles.row}>
       <Row accessible spread style={styles.line}>
         <View style={styles.words}>
           <AppText variant="strong">{name}</AppText>

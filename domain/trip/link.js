@@ -1,0 +1,32 @@
+import { distanceInKm } from "../money/units.js";
+import { publicPolyline } from "../share/index.js";
+
+/** "none", "gone", "outdated" (the trip has changed since it was uploaded) or "current". */
+export function linkState({ share, revision }, now) {
+  if (share?.isGone || Date.parse(share?.expiresAt) <= now) return "gone";
+  if (!share?.link) return "none";
+  return share.revision === revision ? "current" : "outdated";
+}
+
+/** All that leaves the device for a link. */
+export function uploadOf(trip, now) {
+  const line = (trip.route ?? trip.drive)?.polyline;
+  return {
+    title: trip.title,
+    distanceKm: distanceInKm(trip.distance),
+    distanceUnit: trip.distance.unit,
+    total: trip.quote.total,
+    currency: trip.currency,
+    polyline: line ? publicPolyline(line) : null,
+    lines: trip.participants.map(({ id, name }, index) => ({
+      participantId: id,
+      name,
+      amount: trip.quote.shares[index],
+    })),
+    marks: Object.entries(trip.marks).map(([participantId, { amount, at }]) => ({
+      participantId,
+      amount,
+      ageMs: Math.max(0, now - at),
+    })),
+  };
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { View } from "react-native";
+
+import { showDistance, showMoney, showTripDay } from "../../services/display";
+import { cardSurface, scalable, space, themedStyles } from "../../theme";
+import RouteDrawing from "../map/RouteDrawing";
+import { shapesOf } from "../map/shapes";
+import AppText from "../ui/AppText";
+import Initials from "../ui/Initials";
+import Pill from "../ui/Pill";
+import Row from "../ui/Row";
+import Tap from "../ui/Tap";
+import { paidSummary } from "./paidSummary";
+
+// The top is left clear for the pill.
+const DRAWING_INSET = { top: 52, right: 32, bottom: 22, left: 32 };
+
+function HistoryCard({ trip }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const paid = paidSummary(trip);
+  return (
+    <Tap
+      testID="trip"
+      onPress={() => navigation.navigate("TripResult", { tripId: trip.id })}
+      style={styles.card}
+    >
+      <View style={styles.picture}>
+        <RouteDrawing {...shapesOf(trip)} inset={DRAWING_INSET} />
+        <Pill {...paid} />
+      </View>
+      <View style={styles.facts}>
+        <Row spread style={styles.headline}>
+          <AppText variant="heading" numberOfLines={3} style={styles.grow}>
+            {trip.title}
+          </AppText>
+          <AppText variant="heading" style={styles.total}>
+            {showMoney(trip.quote.total, trip.currency)}
+          </AppText>
+        </Row>
+        <Row spread>
+          <AppText variant="small" tone="secondary" style={styles.grow}>
+            {showTripDay(trip)} · {showDistance(trip.distance)}
+          </AppText>
+          <Initials names={trip.participants.map(({ name }) => name)} />
+        </Row>
+      </View>
+    </Tap>
+  );
+}
+
+export default memo(HistoryCard);
+
+const useStyles = themedStyles((colors) => ({
+  card: { ...cardSurface(colors), overflow: "hidden" },
+  picture: { height: 176, alignItems: "flex-end", padding: space.sm },
+  facts: { gap: space.xxs, paddingVertical: space.sm, paddingHorizontal: space.md },
+  headline: { alignItems: "flex-start" },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(130) },
+  total: { maxWidth: "100%" },
+}));

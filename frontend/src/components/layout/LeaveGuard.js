@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+
+import ConfirmDialog from "../ui/ConfirmDialog";
+
+/** Asks before the screen is left with changes that are not saved. */
+export default function LeaveGuard({ hasChanges }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+
+  function leave() {
+    setLeaving(null);
+    navigation.dispatch(leaving);
+  }
+
+  return (
+    <ConfirmDialog
+      title="Leave without saving?"
+      message="What you typed here will be lost."
+      confirmLabel="Leave"
+      cancelLabel="Keep editing"
+      onConfirm={leave}
+      onCancel={() => setLeaving(null)}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+
+import AppText from "../ui/AppText";
+
+export default function MapCredit() {
+  return (
+    <AppText variant="small" tone="muted" style={styles.credit}>
+      Roads © OpenStreetMap contributors (ODbL). Towns from GeoNames (CC BY 4.0).
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { textAlign: "center" },
+});

@@ -1,0 +1,47 @@
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useAnimatedRef } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
+
+import { useReducedMotion } from "../../hooks/useReducedMotion";
+
+const STILL = { activationAnimationDuration: 0, dropAnimationDuration: 0, activeItemScale: 1 };
+
+export const Handle = Sortable.Handle;
+
+/** A column of rows that are dragged by a `Handle`. `scrollRef`'s view scrolls during a drag. */
+export default function DraggableRows({ ids, renderRow, scrollRef, onDrop }) {
+  const scrollableRef = useAnimatedRef();
+  useEffect(() => {
+    scrollableRef(scrollRef.current);
+  }, [scrollableRef, scrollRef]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Sortable.Grid
+        columns={1}
+        data={ids}
+        renderItem={renderRow}
+        onDragEnd={({ fromIndex, toIndex }) => onDrop(fromIndex, toIndex)}
+        scrollableRef={scrollableRef}
+        customHandle
+        overDrag="vertical"
+        dragActivationDelay={0}
+        // With the default of a few pixels, a quick drag fails before it starts.
+        dragActivationFailOffset={1000}
+        activeItemScale={1.02}
+        activeItemShadowOpacity={0}
+        inactiveItemOpacity={0.7}
+        itemEntering={null}
+        itemExiting={null}
+        itemsLayoutTransitionMode="reorder"
+        {...(useReducedMotion() && STILL)}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexGrow: 0 },
+});

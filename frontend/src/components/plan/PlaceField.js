@@ -1,0 +1,101 @@
+import { isBlank } from "@tripcost/domain";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { usePlaceSearch } from "../../hooks/usePlaceSearch";
+import { space } from "../../theme";
+import AppText from "../ui/AppText";
+import RoundButton from "../ui/RoundButton";
+import TextField from "../ui/TextField";
+import PlaceSuggestions from "./PlaceSuggestions";
+
+const LONGEST_SEARCH = 200;
+const KEY_STEPS = { ArrowDown: 1, ArrowUp: -1 };
+
+/** A waypoint's search box, with its suggestions beneath while it is the one being typed in. */
+export default function PlaceField({ list, index, label, grip }) {
+  const { waypoints } = list.form.draft;
+  const { id, text, place } = waypoints[index];
+  const input = useRef(null);
+  const [highlighted, setHighlighted] = useState(0);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isSearching = list.activeId === id && !place && !isBlank(text);
+  const near = waypoints.flatMap((other) => (other.place ? [other.place] : []));
+  const search = usePlaceSearch(isSearching ? text : "", near);
+
+  function choose(found) {
+    list.setWaypoint(id, { text: found.label, place: found });
+    input.current?.blur();
+  }
+
+  function type(typed) {
+    setHighlighted(0);
+    setIsSubmitted(false);
+    list.activate(id);
+    list.setWaypoint(id, { text: typed, place: null });
+  }
+
+  function highlight({ nativeEvent: { key } }) {
+    const count = search.places.length;
+    if (key in KEY_STEPS && count > 0)
+      setHighlighted((highlighted + KEY_STEPS[key] + count) % count);
+  }
+
+  // Enter waits for the answer to the whole text, and never takes one for half of it.
+  const submitted = isSubmitted && search.isCurrent && search.places[highlighted];
+  useEffect(() => {
+    if (submitted) choose(submitted);
+  });
+
+  return (
+    <>
+      <View style={styles.line}>
+        <TextField
+          ref={input}
+          bare
+          label={label}
+          placeholder={label}
+          value={text}
+          maxLength={LONGEST_SEARCH}
+          autoFocus={list.insertedId === id}
+          selectTextOnFocus={Boolean(place)}
+          enterKeyHint="search"
+          onFocus={() => list.activate(id)}
+          onChangeText={type}
+          onKeyPress={highlight}
+          onSubmitEditing={() => setIsSubmitted(true)}
+          style={styles.field}
+          suffix={
+            waypoints.length > 2 && (
+              <RoundButton
+                icon="xmark"
+                label={`Remove ${label}`}
+                onPress={() => list.arrangement.remove(index)}
+              />
+            )
+          }
+        />
+        {grip}
+      </View>
+      {isSearching && (
+        <PlaceSuggestions
+          search={search}
+          highlighted={highlighted}
+          onChoose={choose}
+          onTypeDistance={list.onTypeDistance}
+        />
+      )}
+      {!isSearching && !place && !isBlank(text) && !list.form.draft.isManual && (
+        <AppText variant="small" tone="warning" style={styles.note}>
+          Tap to choose a place from the list.
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center" },
+  field: { flex: 1 },
+  note: { paddingTop: space.xxs, paddingLeft: space.sm },
+});

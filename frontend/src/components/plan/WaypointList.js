@@ -1,0 +1,35 @@
+import { useMemo } from "react";
+
+import { useLazyModule } from "../../hooks/useLazyModule";
+import Waiting from "../ui/Waiting";
+import WaypointRow from "./WaypointRow";
+import { WaypointListContext } from "./listContext";
+
+const renderRow = ({ item }) => <WaypointRow key={item} id={item} />;
+
+/** The rows. If the drag code cannot be fetched they still move, by their grips' buttons. */
+export default function WaypointList({ list, scrollRef }) {
+  const {
+    data: drag,
+    isLoading,
+    isFetched,
+  } = useLazyModule("drag", () => import("./DraggableRows"));
+  const order = list.form.draft.waypoints.map(({ id }) => id).join();
+  const ids = useMemo(() => order.split(","), [order]);
+  if (isLoading && !isFetched) return <Waiting label="Opening the planner…" />;
+
+  function drop(from, to) {
+    if (from === to) list.toggleMoveButtons(ids[from]);
+    else list.arrangement.move(from, to);
+  }
+
+  return (
+    <WaypointListContext value={{ ...list, Handle: drag?.Handle }}>
+      {drag ? (
+        <drag.default ids={ids} renderRow={renderRow} scrollRef={scrollRef} onDrop={drop} />
+      ) : (
+        ids.map((item) => renderRow({ item }))
+      )}
+    </WaypointListContext>
+  );
+}

@@ -1,0 +1,62 @@
+import { energyWorking, padAmount } from "@tripcost/domain";
+
+import { ENERGY_LABELS, EXTRA_LABELS, showMoney, showNumber } from "../../services/display";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import MoneyRow from "../ui/MoneyRow";
+
+const DISTANCE_SOURCES = {
+  route: "The distance is the planned route's.",
+  gps: "The distance was measured by GPS.",
+  odometer: "The distance is from the odometer.",
+  manual: "The distance was typed in.",
+};
+
+function showWorking(trip) {
+  const terms = energyWorking(trip).flatMap(({ operator, value, label }) => [
+    operator,
+    showNumber(value),
+    label,
+  ]);
+  return `${terms.filter(Boolean).join(" ")} = ${showNumber(trip.quote.energy)}`;
+}
+
+function showBasis({ vehicle, energyUsed, distanceSource }) {
+  const consumption = {
+    saved: `Consumption is that of ${vehicle.name}.`,
+    catalogue: `Consumption is based on the catalogue's ${vehicle.name}.`,
+    custom: "Consumption is your own figure.",
+  }[vehicle.source];
+  return `${DISTANCE_SOURCES[distanceSource]} ${energyUsed ? "The energy is what was really used." : consumption}`;
+}
+
+export default function BreakdownCard({ trip }) {
+  const { currency, vehicle, quote } = trip;
+  return (
+    <Card title="How it adds up">
+      <MoneyRow
+        name={vehicle.energyType === "electric" ? "Charging" : ENERGY_LABELS[vehicle.energyType]}
+        amount={showMoney(quote.energy, currency)}
+      >
+        <AppText variant="small" tone="secondary">
+          {showWorking(trip)}
+        </AppText>
+      </MoneyRow>
+      {trip.extras.map(({ id, type, label, amount, included }) => {
+        const money = showMoney(padAmount(amount, currency), currency);
+        return (
+          <MoneyRow
+            key={id}
+            name={EXTRA_LABELS[type]}
+            detail={[label, !included && `${money}, not included`].filter(Boolean).join(" · ")}
+            amount={included ? money : "–"}
+          />
+        );
+      })}
+      <MoneyRow name="Total" amount={showMoney(quote.total, currency)} />
+      <AppText variant="small" tone="muted">
+        {showBasis(trip)}
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+
+import { showDistance, showTripDay } from "../../services/display";
+import { column, radius, size, space, themedStyles } from "../../theme";
+import RouteMap from "../map/RouteMap";
+import { shapesOf } from "../map/shapes";
+import AppText from "../ui/AppText";
+import RoundButton from "../ui/RoundButton";
+
+// The top is left clear for the buttons.
+const MAP_INSET = { top: 76, right: 36, bottom: 24, left: 36 };
+
+export default function ResultHero({ trip, onBack, onEdit, onDuplicate, onDelete }) {
+  const styles = useStyles();
+  const { route, drive, waypoints } = trip;
+  const shapes = useMemo(() => shapesOf({ route, drive, waypoints }), [route, drive, waypoints]);
+  return (
+    <View style={styles.hero}>
+      <View style={styles.map}>
+        <RouteMap {...shapes} inset={MAP_INSET} />
+        <View style={styles.buttons}>
+          <RoundButton
+            variant="overMap"
+            icon="arrow-left"
+            label="Back"
+            onPress={onBack}
+            style={styles.back}
+          />
+          <RoundButton variant="overMap" icon="pen" label="Edit" onPress={onEdit} />
+          <RoundButton variant="overMap" icon="clone" label="Duplicate" onPress={onDuplicate} />
+          <RoundButton variant="overMap" icon="trash" label="Delete" onPress={onDelete} />
+        </View>
+      </View>
+      <View style={styles.words}>
+        <AppText variant="small" tone="onHeaderSoft">
+          {showTripDay(trip)} · {showDistance(trip.distance)}
+        </AppText>
+        <AppText variant="display" tone="onHeader" level={1}>
+          {trip.title}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  hero: {
+    backgroundColor: colors.mapInk,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  map: { height: 220 },
+  buttons: {
+    ...column,
+    flexDirection: "row",
+    gap: space.xs,
+    height: size.target + space.md,
+    paddingTop: space.md,
+    pointerEvents: "box-none",
+  },
+  back: { marginRight: "auto" },
+  words: { ...column, paddingTop: space.sm, paddingBottom: space.md },
+}));

@@ -1,0 +1,20 @@
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+
+const PARAGRAPHS = [
+  "No account, no ads and no analytics. Your vehicles, trips and settings stay on this device.",
+  "Roads and addresses © OpenStreetMap contributors (ODbL). Towns from GeoNames (CC BY 4.0).",
+  "Vehicle figures from the US EPA, the UK Vehicle Certification Agency (Open Government Licence) and ADEME (Licence Ouverte 2.0).",
+];
+
+export default function AboutCard() {
+  return (
+    <Card title="Privacy and credits">
+      {PARAGRAPHS.map((paragraph) => (
+        <AppText key={paragraph} variant="small" tone="secondary">
+          {paragraph}
+        </AppText>
+      ))}
+    </Card>
+  );
+}

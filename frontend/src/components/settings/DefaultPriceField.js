@@ -1,0 +1,26 @@
+import { ENERGY_UNITS, attempt, isBlank, readPrice, toEntry } from "@tripcost/domain";
+import { useState } from "react";
+
+import NumberField from "../ui/NumberField";
+
+/** Stores the price as it is typed. Text that is not a valid price leaves no default. */
+export default function DefaultPriceField({ label, price, unit, currency, onChange }) {
+  const [text, setText] = useState(price ? toEntry(price).text : "");
+  const read = (typed) => attempt(() => (isBlank(typed) ? null : readPrice(typed, unit, currency)));
+
+  function type(typed) {
+    setText(typed);
+    onChange(read(typed).value ?? null);
+  }
+
+  return (
+    <NumberField
+      label={label}
+      placeholder="Optional"
+      suffix={`${currency} per ${ENERGY_UNITS[unit].label}`}
+      value={text}
+      error={read(text).error}
+      onChangeText={type}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import { useCatalogue } from "../../hooks/useCatalogue";
+import { useSaveTrip } from "../../hooks/useSaveTrip";
+import { showDistance, showMoney } from "../../services/display";
+import { selectDraftWriteProblem } from "../../store/draftsSlice";
+import Header from "../layout/Header";
+import Screen from "../layout/Screen";
+import Button from "../ui/Button";
+import ErrorText from "../ui/ErrorText";
+import Notice from "../ui/Notice";
+import DiscardDraft from "./DiscardDraft";
+import StepBar from "./StepBar";
+import StepFooter from "./StepFooter";
+import { stepsOf } from "./steps";
+
+/** One step of entering a trip. Its footer has the live figure, and goes on or saves. */
+export default function StepScreen({ form, title, scrollRef, children }) {
+  const { draft, reading, check } = form;
+  const navigation = useNavigation();
+  const { name } = useRoute();
+  const writeProblem = useSelector(selectDraftWriteProblem);
+  const save = useSaveTrip(form);
+  // Fetched ahead, so that a browser has it even if the connection drops before it is needed.
+  useCatalogue();
+
+  const steps = stepsOf(draft);
+  const position = steps.findIndex(({ screen }) => screen === name);
+  const next = draft.kind === "planned" && steps[position + 1];
+  const open = ({ screen }) => navigation.navigate(screen, { draftId: draft.id }, { pop: true });
+  const blocking = steps
+    .slice(0, next ? position + 1 : undefined)
+    .find((step) => step.problem(reading));
+  const goOn = next && {
+    label: `Next: ${next.label.toLowerCase()}`,
+    onPress: () => (blocking ? check.reveal() : open(next)),
+  };
+
+  const { distance } = reading.distance.value ?? {};
+  const live =
+    name === "PlanTrip"
+      ? { caption: "Distance", figure: distance && showDistance(distance) }
+      : { caption: "Total", figure: reading.cost && showMoney(reading.cost.total, draft.currency) };
+  const shownProblem = check.isRevealed && blocking;
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <Header title={title} onBack={navigation.goBack}>
+          <StepBar steps={steps} current={steps[position]} onOpen={open} />
+        </Header>
+      }
+      footer={
+        <>
+          <ErrorText message={save.error && `The trip was not saved. ${save.error.message}`} />
+          {shownProblem && (blocking !== steps[position] || !check.hasInvalidField) && (
+            <ErrorText message={blocking.problem(reading).message} />
+          )}
+          {shownProblem && blocking !== steps[position] && (
+            <Button
+              variant="link"
+              label={`Go to ${blocking.label}`}
+              onPress={() => open(blocking)}
+            />
+          )}
+          <StepFooter {...live} action={goOn || save} />
+        </>
+      }
+    >
+      <Notice tone="danger" title="What you type is not being stored" message={writeProblem} />
+      {children}
+      {draft.touchedAt && <DiscardDraft draft={draft} style={styles.discard} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  discard: { alignSelf: "center" },
+});

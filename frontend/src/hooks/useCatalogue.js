@@ -1,0 +1,3 @@
+import { useLazyModule } from "./useLazyModule";
+
+export const useCatalogue = () => useLazyModule("catalogue", () => import("../services/catalogue"));

@@ -1,0 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { discardDraft } from "../store/draftsSlice";
+import { saveTrip } from "../store/tripsSlice";
+import { useAction } from "./useAction";
+
+/** Stores the draft as a trip and opens its result. The draft stays until the trip is safe. */
+export function useSaveTrip({ draft, reading, check }) {
+  const navigation = useNavigation();
+  const saving = useAction(() => async (dispatch) => {
+    await dispatch(saveTrip(draft));
+    const result = { name: "TripResult", params: { tripId: draft.id } };
+    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, result] });
+    await dispatch(discardDraft(draft.id));
+  });
+  return {
+    label: "Save trip",
+    busy: saving.isPending,
+    error: saving.error,
+    onPress: () => (reading.isComplete ? saving.mutate() : check.reveal()),
+  };
+}

@@ -1,0 +1,40 @@
+import { useSelector } from "react-redux";
+
+import ProStatus from "../components/billing/ProStatus";
+import Header from "../components/layout/Header";
+import Screen from "../components/layout/Screen";
+import LocationStatus from "../components/location/LocationStatus";
+import AboutCard from "../components/settings/AboutCard";
+import MoneyCard from "../components/settings/MoneyCard";
+import UnitsCard from "../components/settings/UnitsCard";
+import Card from "../components/ui/Card";
+import Notice from "../components/ui/Notice";
+import Segmented from "../components/ui/Segmented";
+import { useAction } from "../hooks/useAction";
+import { changeSettings, selectSettings } from "../store/settingsSlice";
+
+const THEMES = { system: "System", light: "Light", dark: "Dark" };
+
+export default function PreferencesScreen() {
+  const settings = useSelector(selectSettings);
+  const { mutate: change, error } = useAction(changeSettings);
+  return (
+    <Screen header={<Header eyebrow="For your next trips" title="Settings" />}>
+      <Notice tone="danger" title="The setting was not saved" message={error?.message} />
+      <MoneyCard settings={settings} onChange={change} />
+      <UnitsCard settings={settings} onChange={change} />
+      <Card title="Theme">
+        <Segmented
+          bare
+          label="Theme"
+          options={THEMES}
+          value={settings.theme}
+          onChange={(theme) => change({ theme })}
+        />
+      </Card>
+      <ProStatus />
+      <LocationStatus />
+      <AboutCard />
+    </Screen>
+  );
+}
