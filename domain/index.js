@@ -24,7 +24,6 @@ export * from "./money/fields.js";
 export { costPer100, explainTrip, priceTrip, quoteTrip } from "./money/quote.js";
 export { SPLIT_MODES } from "./money/split.js";
 export { paymentStanding } from "./money/standing.js";
-export { toTypedNumber } from "./money/typedNumber.js";
 export {
   CONSUMPTION_UNITS,
   DISTANCE_UNITS,

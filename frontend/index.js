@@ -1,3 +1,5 @@
+import "./src/services/configureZod";
+
 import { registerRootComponent } from "expo";
 
 import App from "./App";

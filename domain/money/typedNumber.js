@@ -80,7 +80,3 @@ export function readTypedNumber(typed, { name, check, currency, decimals = Infin
     },
   );
 }
-
-/** Plain decimal text, spelled so that putting it in a field never raises a question. */
-export const toTypedNumber = (decimal) =>
-  possibleReadings(decimal).length > 1 ? unambiguousText(decimal) : decimal;

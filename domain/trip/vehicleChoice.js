@@ -1,6 +1,7 @@
 // A trip's vehicle is one of three choices. Each keeps its own input while another is in use.
 import { InputError } from "../InputError.js";
 import { readConsumption } from "../money/fields.js";
+import { exact, roundShort } from "../money/decimal.js";
 import { convertConsumption } from "../money/units.js";
 
 /** Fuels share their units with each other, and never with electricity. */
@@ -16,7 +17,7 @@ export function catalogueConsumption({ consumption, energyType }, unit) {
     value: String(consumption),
     unit: energyType === "electric" ? "KWH100" : "L100",
   };
-  return convertConsumption(listed, unit);
+  return { value: roundShort(exact(convertConsumption(listed, unit).value), 2), unit };
 }
 
 /** What a field shows for a stored quantity. */

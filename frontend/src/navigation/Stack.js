@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import CrashGuard from "../components/layout/CrashGuard";
 import { useReducedMotion } from "../hooks/useReducedMotion";
 import CostsScreen from "../screens/CostsScreen";
 import CurrencyScreen from "../screens/CurrencyScreen";
@@ -17,7 +18,10 @@ const { Navigator, Screen } = createNativeStackNavigator();
 export default function Stack() {
   const animation = useReducedMotion() ? "none" : "default";
   return (
-    <Navigator screenOptions={{ headerShown: false, animation }}>
+    <Navigator
+      screenLayout={(props) => <CrashGuard {...props} />}
+      screenOptions={{ headerShown: false, animation }}
+    >
       <Screen name="Tabs" component={Tabs} />
       <Screen name="PlanTrip" component={PlanTripScreen} options={{ title: "Route" }} />
       <Screen name="Costs" component={CostsScreen} />

@@ -1,11 +1,5 @@
 // How figures are written. Nothing here computes an amount.
-import {
-  CONSUMPTION_UNITS,
-  ENERGY_UNITS,
-  fixDistance,
-  minorDigits,
-  toTypedNumber,
-} from "@tripcost/domain";
+import { CONSUMPTION_UNITS, ENERGY_UNITS, fixDistance, minorDigits } from "@tripcost/domain";
 
 import { fromDay } from "./calendarDay";
 import { deviceLocale } from "./locale";
@@ -46,7 +40,7 @@ export function showMoney(amount, currency) {
 
 /** Decimal text as it would be typed on this device, for filling in a field. */
 export const showTyped = (decimal) =>
-  toTypedNumber(decimal).replace(".", deviceLocale().decimalSeparator === "," ? "," : ".");
+  decimal.replace(".", deviceLocale().decimalSeparator === "," ? "," : ".");
 
 export const showDistance = ({ value, unit }) => `${showNumber(value)} ${unit}`;
 

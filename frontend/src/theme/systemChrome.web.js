@@ -6,7 +6,8 @@ export function applySystemChrome({ scheme, colors }) {
   sheet.textContent = `
     :root { color-scheme: ${scheme}; }
     html, body { background: ${colors.page}; }
-    :focus-visible {
+    [data-field] > input:focus-visible { outline: none !important; box-shadow: none !important; }
+    :focus-visible, [data-field]:has(> input:focus-visible) {
       outline: 2px solid ${colors.action} !important;
       outline-offset: 2px;
       box-shadow: 0 0 0 2px ${colors.card} !important;

@@ -10,15 +10,20 @@ const STILL = { activationAnimationDuration: 0, dropAnimationDuration: 0, active
 
 export const Handle = Sortable.Handle;
 
+// A component of its own, ahead of the grid, so that its effect runs before the grid's do.
+function ScrollLink({ from, to }) {
+  useEffect(() => {
+    to(from.current);
+  }, [from, to]);
+  return null;
+}
+
 /** A column of rows that are dragged by a `Handle`. `scrollRef`'s view scrolls during a drag. */
 export default function DraggableRows({ ids, renderRow, scrollRef, onDrop }) {
   const scrollableRef = useAnimatedRef();
-  useEffect(() => {
-    scrollableRef(scrollRef.current);
-  }, [scrollableRef, scrollRef]);
-
   return (
     <GestureHandlerRootView style={styles.root}>
+      <ScrollLink from={scrollRef} to={scrollableRef} />
       <Sortable.Grid
         columns={1}
         data={ids}

@@ -13,11 +13,9 @@ const DISTANCE_SOURCES = {
 };
 
 function showWorking(trip) {
-  const terms = energyWorking(trip).flatMap(({ operator, value, label }) => [
-    operator,
-    showNumber(value),
-    label,
-  ]);
+  const terms = energyWorking({ ...trip, consumption: trip.vehicle.consumption }).flatMap(
+    ({ operator, value, label }) => [operator, showNumber(value), label],
+  );
   return `${terms.filter(Boolean).join(" ")} = ${showNumber(trip.quote.energy)}`;
 }
 

@@ -18,7 +18,7 @@ export default function MoneyRow({ name, detail, amount, testID, children }) {
             </AppText>
           )}
         </View>
-        <AppText variant="strong" style={styles.amount}>
+        <AppText variant="strong" testID="amount" style={styles.amount}>
           {amount}
         </AppText>
       </Row>

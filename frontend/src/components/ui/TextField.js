@@ -25,7 +25,7 @@ export default function TextField({ label, bare, error, hint, suffix, style, ref
   return (
     <View style={[styles.field, style]}>
       {!bare && <FieldLabel>{label}</FieldLabel>}
-      <View style={[styles.box, shownError && styles.invalid]}>
+      <View dataSet={{ field: true }} style={[styles.box, shownError && styles.invalid]}>
         <TextInput
           ref={inputRef}
           aria-label={unit ? `${label}, ${unit}` : label}

@@ -1,0 +1,4 @@
+import { config } from "zod";
+
+// Compiled schemas need `eval`, which the web app's content policy forbids.
+config({ jitless: true });
