@@ -70,5 +70,14 @@ async function dataDirWith(extracts) {
 /** A new DATA_DIR with the sample. Its map is shared with other tests, so add no region to it. */
 export const sampleDataDir = () => dataDirWith([]);
 
+/** A new DATA_DIR with a copy of another's map, to add regions to. */
+export function copyOf(dataDir) {
+  const copy = temporaryFolder();
+  fs.cpSync(fs.realpathSync(path.join(dataDir, "maps")), path.join(copy, "maps"), {
+    recursive: true,
+  });
+  return copy;
+}
+
 /** Like `sampleDataDir`, with the four real maps beside the sample. */
 export const realDataDir = () => dataDirWith(REAL_MAPS.map(realMapFile));

@@ -21,6 +21,13 @@ function hasWays(data) {
   return found;
 }
 
+// A car train burns no fuel either, but the engine's answers mark only ferries.
+function turnCarTrainsIntoFerries({ stringtable: { s: strings } }) {
+  const index = strings.findIndex((text) => text.toString() === "shuttle_train");
+  if (index >= 0) strings[index] = Buffer.from("ferry");
+  return index >= 0;
+}
+
 /**
  * Gives each road to the first region that has it. Neighbouring extracts both hold the roads that
  * cross their border, and the engine would build those twice, with a junction at every bend.
@@ -85,7 +92,7 @@ export class RoadRegister {
     if (type !== "OSMData" || !hasWays(data)) return packed;
     const block = decode(PrimitiveBlock, data);
     const isRoadKey = block.stringtable.s.map((text) => ROAD_KEYS.has(text.toString()));
-    let changed = false;
+    let changed = turnCarTrainsIntoFerries(block);
     for (const group of block.primitivegroup) {
       const count = group.ways.length;
       group.ways = group.ways.filter(

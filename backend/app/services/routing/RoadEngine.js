@@ -16,7 +16,8 @@ export const FARTHEST_ROAD_M = 500;
 const actors = new Map();
 
 const toLocation = ({ lat, lng }) => ({
-  lat,
+  // The engine fails on the North Pole, which lies in no tile.
+  lat: Math.min(lat, 89.9),
   lon: lng,
   search_cutoff: FARTHEST_ROAD_M,
   // No one is picked up on a ferry's line or in the tunnel under a town square.
@@ -68,14 +69,6 @@ export class RoadEngine {
   async trips(from, to, signal) {
     const { trip, alternates = [] } = await this.#call("route", legRequest(from, to), signal);
     return [trip, ...alternates.map((alternate) => alternate.trip)];
-  }
-
-  /** Road kilometres from each point to each other; Infinity where there is no way. */
-  async distances(points, signal) {
-    const locations = points.map(toLocation);
-    const request = { costing: "auto", sources: locations, targets: locations, verbose: false };
-    const { sources_to_targets: table } = await this.#call("matrix", request, signal);
-    return table.distances.map((row) => row.map((km) => km ?? Infinity));
   }
 
   /** Whether each point has a road within reach. */

@@ -1,4 +1,5 @@
-import { haversineKm } from "#domain";
+import { totalOf } from "./figures.js";
+import { tableApart } from "./overlap.js";
 
 const MOST_OPTIONS = 3;
 // An alternative takes at most this many times as long as the fastest option…
@@ -7,41 +8,19 @@ const SLOWEST_RATIO = 1.5;
 const SHARE_APART = 0.15;
 const ENOUGH_APART_KM = 20;
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
-
-export const totalOf = (legs, field) => sum(legs.map((leg) => leg[field]));
-
-// A whole number for each point, to about a decimetre.
-const pointKey = ([lat, lng]) =>
-  Math.round(lat * 1e6) * 2 ** 25 + (Math.round(lng * 1e6) % 2 ** 25);
-const toPoint = ([lat, lng]) => ({ lat, lng });
-
-/** How many kilometres of one leg option lie off the roads of another. */
-function kmApart(option, other) {
-  if (option === other) return 0;
-  const onOther = new Set(other.points.map(pointKey));
-  const { points } = option;
-  let km = 0;
-  for (let index = 1; index < points.length; index++) {
-    if (onOther.has(pointKey(points[index - 1])) && onOther.has(pointKey(points[index]))) continue;
-    km += haversineKm(toPoint(points[index - 1]), toPoint(points[index]));
-  }
-  return km;
-}
-
 /**
  * Of all ways to pick one option a leg, the one with the least `field` that takes at most
  * `mostSeconds` and differs from each chosen trip by `leastApartKm`. There are at most 3^10.
  */
-function bestDifferent(legOptions, chosen, field, { mostSeconds, leastApartKm }) {
-  const apart = legOptions.map((options, leg) =>
-    options.map((option) => chosen.map((trip) => kmApart(option, trip[leg]))),
+function bestDifferent(legOptions, chosen, field, { mostSeconds, leastApartKm, apart }) {
+  const chosenIndexes = legOptions.map((options, leg) =>
+    chosen.map((trip) => options.indexOf(trip[leg])),
   );
   // The least that the legs from each one on must add, to give up on a choice early.
-  const leastFrom = (name) =>
-    legOptions.map((_, leg) =>
-      sum(legOptions.slice(leg).map((options) => Math.min(...options.map((each) => each[name])))),
-    );
+  const leastFrom = (name) => {
+    const least = legOptions.map((options) => Math.min(...options.map((option) => option[name])));
+    return least.map((_, leg) => least.slice(leg).reduce((sum, value) => sum + value));
+  };
   const [leastCost, leastSeconds] = [leastFrom(field), leastFrom("seconds")];
 
   let best = { cost: Infinity };
@@ -55,7 +34,7 @@ function bestDifferent(legOptions, chosen, field, { mostSeconds, leastApartKm })
     }
     legOptions[leg].forEach((option, index) => {
       picks[leg] = option;
-      const further = apartKm.map((km, trip) => km + apart[leg][index][trip]);
+      const further = apartKm.map((km, trip) => km + apart[leg][index][chosenIndexes[leg][trip]]);
       extend(leg + 1, cost + option[field], seconds + option.seconds, further);
     });
   };
@@ -75,6 +54,7 @@ export function composeTrips(legOptions) {
   const limits = {
     mostSeconds: totalOf(fastest, "seconds") * SLOWEST_RATIO,
     leastApartKm: Math.min(fastestKm * SHARE_APART, ENOUGH_APART_KM),
+    apart: legOptions.map(tableApart),
   };
 
   const trips = [fastest];

@@ -1,4 +1,4 @@
-import { totalOf } from "./alternatives.js";
+export const totalOf = (legs, field) => legs.reduce((total, leg) => total + leg[field], 0);
 
 export const roundKm = (km) => Math.round(km * 1000) / 1000;
 export const roundMinutes = (minutes) => Math.round(minutes * 10) / 10;

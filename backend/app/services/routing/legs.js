@@ -7,26 +7,30 @@ import { FARTHEST_ROAD_M } from "./RoadEngine.js";
 import { LONGEST_LEG_KM } from "./valhalla.js";
 
 const ENGINE_SHAPE_PRECISION = 6;
-const BOARD_FERRY = 28;
 const SAME_PLACE_KM = 0.001;
 
 const TOO_FAR = 154;
 const UNCONNECTED = 170;
 const NO_ROAD_NEAR = 171;
 const NO_PATH = 442;
+const isNoWay = ({ code }) => [TOO_FAR, UNCONNECTED, NO_ROAD_NEAR, NO_PATH].includes(code);
 
 const STANDING_STILL = { distanceKm: 0, ferryKm: 0, seconds: 0, hasToll: false, points: [] };
 
 function toLegOption({ summary, legs: [{ shape, maneuvers }] }) {
   const ferryKm = maneuvers
-    .filter(({ type, ferry }) => ferry || type === BOARD_FERRY)
+    .filter(({ ferry }) => ferry)
     .reduce((sum, { length }) => sum + length, 0);
+  let points;
   return {
     distanceKm: Math.max(0, summary.length - ferryKm),
     ferryKm,
     seconds: summary.time,
     hasToll: summary.has_toll,
-    points: polyline.decode(shape, ENGINE_SHAPE_PRECISION),
+    // Decoded on first use, since a suggested order needs only the figures.
+    get points() {
+      return (points ??= polyline.decode(shape, ENGINE_SHAPE_PRECISION));
+    },
   };
 }
 
@@ -57,6 +61,17 @@ export class LegFinder {
     return results.map(({ value }) => value);
   }
 
+  /** The kilometres of a leg's fastest option, ferries included; Infinity where there is no way. */
+  async lengthOf(leg) {
+    try {
+      const [{ distanceKm, ferryKm }] = await this.#optionsOf(leg);
+      return distanceKm + ferryKm;
+    } catch (error) {
+      if (isNoWay(error)) return Infinity;
+      throw error;
+    }
+  }
+
   #optionsOf(leg) {
     const [from, to] = leg.map((index) => this.#waypoints[index]);
     const key = [from.lat, from.lng, to.lat, to.lng].join();
@@ -71,7 +86,7 @@ export class LegFinder {
   }
 
   async #explain(error, [from, to]) {
-    if (![TOO_FAR, UNCONNECTED, NO_ROAD_NEAR, NO_PATH].includes(error.code)) return error;
+    if (!isNoWay(error)) return error;
 
     // The engine does not say which place it could not use.
     const offMap = (await this.#engine.nearRoad(this.#waypoints, this.#signal)).indexOf(false);

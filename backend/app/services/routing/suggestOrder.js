@@ -1,69 +1,46 @@
-import { ApiError } from "../../core/ApiError.js";
+import { haversineKm } from "#domain";
+
 import { fastestTrip } from "./alternatives.js";
 import { figuresOf, roundKm, roundMinutes } from "./figures.js";
 import { LegFinder, legsOf } from "./legs.js";
+import { shortestOrder } from "./shortestOrder.js";
 
-// The distance table only ranks orders: its routes are not always those that a plan takes, and it
-// counts ferries. So this many of its best are routed in full.
-const ORDERS_ROUTED = 6;
 // The app shows distances to a tenth.
 const LEAST_SAVING_KM = 0.1;
 
-/** The `count` shortest orders by the distance table, with both ends fixed. There are at most 8!. */
-export function shortestOrders(table, count) {
-  const last = table.length - 1;
-  const best = [];
-  const order = [0];
-  const extend = (km) => {
-    const limit = best[count - 1]?.km ?? Infinity;
-    const from = order.at(-1);
-    if (km >= limit) return;
-    if (order.length === last) {
-      const total = km + table[from][last];
-      if (total >= limit) return;
-      best.push({ km: total, order: [...order, last] });
-      best.sort((first, second) => first.km - second.km).splice(count);
-      return;
-    }
-    for (let stop = 1; stop < last; stop++) {
-      if (order.includes(stop)) continue;
-      order.push(stop);
-      extend(km + table[from][stop]);
-      order.pop();
-    }
-  };
-  extend(0);
-  return best.map((found) => found.order);
+/**
+ * No road is shorter than the straight line. So this starts from straight lines, routes only the
+ * legs of the order that looks best, and repeats until that order's legs are all real. The engine's
+ * own distance table would take other roads than a plan does, and far more memory.
+ */
+async function findShortestOrder(waypoints, finder) {
+  const table = waypoints.map((from) => waypoints.map((to) => haversineKm(from, to)));
+  const routed = new Set();
+  for (;;) {
+    const order = shortestOrder(table);
+    const guessed = legsOf(order).filter((leg) => !routed.has(leg.join()));
+    if (guessed.length === 0) return order;
+    await Promise.all(
+      guessed.map(async ([from, to]) => {
+        table[from][to] = await finder.lengthOf([from, to]);
+        routed.add([from, to].join());
+      }),
+    );
+  }
 }
 
 /** A shorter order for the stops, and what it saves on the fastest route; else the given order. */
 export async function suggestOrder(engine, { waypoints, roundTrip }, signal) {
   const finder = new LegFinder(engine, waypoints, signal);
-  const measure = async (order) => ({
-    order,
-    ...figuresOf(fastestTrip(await finder.find(legsOf(order, roundTrip)))),
-  });
-  const skipUnroutable = (error) => {
-    if (!(error instanceof ApiError)) throw error;
-    return { distanceKm: Infinity, ferryKm: 0 };
-  };
+  const measure = async (order) =>
+    figuresOf(fastestTrip(await finder.find(legsOf(order, roundTrip))));
 
-  const given = await measure([...waypoints.keys()]);
-  const unchanged = { order: given.order, savedKm: 0, savedMin: 0 };
-  const stops = waypoints.length - 2;
-  if (stops < 2 || given.distanceKm === 0) return unchanged;
+  const given = [...waypoints.keys()];
+  const before = await measure(given);
+  const order = await findShortestOrder(waypoints, finder);
+  const after = await measure(order);
 
-  const orders = shortestOrders(await engine.distances(waypoints, signal), ORDERS_ROUTED);
-  const measured = await Promise.all(orders.map((order) => measure(order).catch(skipUnroutable)));
-  // Driving less by sailing further is no shorter trip.
-  const [best] = [given, ...measured]
-    .filter((trip) => trip.distanceKm + trip.ferryKm <= given.distanceKm + given.ferryKm)
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-  const savedKm = roundKm(given.distanceKm - best.distanceKm);
-  if (savedKm < LEAST_SAVING_KM) return unchanged;
-  return {
-    order: best.order,
-    savedKm,
-    savedMin: roundMinutes(given.durationMin - best.durationMin),
-  };
+  const savedKm = roundKm(before.distanceKm - after.distanceKm);
+  if (savedKm < LEAST_SAVING_KM) return { order: given, savedKm: 0, savedMin: 0 };
+  return { order, savedKm, savedMin: roundMinutes(before.durationMin - after.durationMin) };
 }

@@ -10,7 +10,6 @@ const DEFAULTS_FILE = new URL("valhallaDefaults.json", import.meta.url);
 
 const TILE_CACHE_BYTES_PER_THREAD = 256 * 2 ** 20;
 const RESERVED_LABELS = 200_000;
-const EQUATOR_KM = 40_075;
 
 export const LONGEST_LEG_KM = 5000;
 
@@ -44,9 +43,6 @@ export function valhallaConfig(mapDirectory) {
   for (const key of Object.keys(config.thor)) {
     if (key.startsWith("max_reserved_labels")) config.thor[key] = RESERVED_LABELS;
   }
-  Object.assign(config.service_limits.auto, {
-    max_distance: LONGEST_LEG_KM * 1000,
-    max_matrix_distance: EQUATOR_KM * 1000,
-  });
+  config.service_limits.auto.max_distance = LONGEST_LEG_KM * 1000;
   return config;
 }

@@ -1,0 +1,30 @@
+/**
+ * The order that visits every point in the least distance, with the first and last fixed.
+ * `table[from][to]` is a distance, or Infinity; at least one order must be finite. (Held–Karp.)
+ */
+export function shortestOrder(table) {
+  const last = table.length - 1;
+  const bitOf = (stop) => 1 << (stop - 1);
+  const known = new Map();
+
+  // The best way on from a point through the stops whose bits are set in `left`.
+  function onward(from, left) {
+    if (left === 0) return { km: table[from][last], to: last };
+    const key = left * table.length + from;
+    if (!known.has(key)) {
+      let best = { km: Infinity };
+      for (let to = 1; to < last; to++) {
+        if (!(left & bitOf(to))) continue;
+        const rest = onward(to, left ^ bitOf(to));
+        const km = table[from][to] + rest.km;
+        if (km < best.km) best = { km, to, rest };
+      }
+      known.set(key, best);
+    }
+    return known.get(key);
+  }
+
+  const order = [0];
+  for (let step = onward(0, bitOf(last) - 1); step; step = step.rest) order.push(step.to);
+  return order;
+}

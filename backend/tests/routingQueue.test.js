@@ -1,0 +1,74 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { request } from "node:http";
+import { describe, it } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { Actor } from "@valhallajs/valhallajs";
+
+import { ENGINE_THREADS } from "../app/services/routing/RoadEngine.js";
+import { MOST_QUEUED } from "../app/services/routing/Router.js";
+import { sampleDataDir } from "./support/maps.js";
+import { at, backendOn } from "./support/routing.js";
+
+const TRIP = { waypoints: [at(57.67, 11.9), at(57.73, 12.05)] };
+const CAPACITY = ENGINE_THREADS + MOST_QUEUED;
+
+/** Holds every engine call until `release`, so that the queue fills whatever the machine's speed. */
+function holdEngine(test) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const { route } = Actor.prototype;
+  const { mock } = test.mock.method(Actor.prototype, "route", async function (query) {
+    await released;
+    return route.call(this, query);
+  });
+  test.after(release);
+  return { release, calls: () => mock.callCount() };
+}
+
+describe("the route queue", () => {
+  const backend = backendOn(sampleDataDir);
+  const inject = () => backend.server.inject({ method: "POST", url: "/routes", payload: TRIP });
+
+  it("refuses what does not fit, answers other calls, and then catches up", async (test) => {
+    const engine = holdEngine(test);
+    const requests = Array.from({ length: CAPACITY + 1 }, inject);
+
+    const refused = await Promise.race(requests);
+    assert.deepEqual([refused.statusCode, refused.json().error.code], [503, "busy"]);
+    assert.equal(refused.headers["retry-after"], "2");
+    assert.equal(engine.calls(), ENGINE_THREADS);
+    for (const url of ["/health", "/places?q=kungs"]) {
+      assert.equal((await backend.server.inject(url)).statusCode, 200);
+    }
+
+    engine.release();
+    const answered = (await Promise.all(requests)).filter(({ statusCode }) => statusCode === 200);
+    assert.equal(answered.length, CAPACITY);
+  });
+
+  it("drops waiting work whose client has gone", async (test) => {
+    const engine = holdEngine(test);
+    const url = await backend.server.listen({ port: 0, host: "127.0.0.1" });
+    const options = { method: "POST", headers: { "content-type": "application/json" } };
+    const clients = Array.from({ length: CAPACITY + 1 }, () =>
+      request(`${url}/routes`, { ...options, agent: false })
+        .on("error", () => {})
+        .end(JSON.stringify(TRIP)),
+    );
+    // The one refusal shows that all the others are queued.
+    await Promise.any(clients.map((client) => once(client, "response")));
+
+    for (const client of clients) client.destroy();
+    const connections = () =>
+      new Promise((resolve) => backend.server.server.getConnections((_, count) => resolve(count)));
+    while ((await connections()) > 0) await sleep(5);
+    await sleep(5);
+
+    const later = Array.from({ length: CAPACITY }, inject);
+    engine.release();
+    for (const { statusCode } of await Promise.all(later)) assert.equal(statusCode, 200);
+    assert.equal(engine.calls(), ENGINE_THREADS + CAPACITY);
+  });
+});
