@@ -22,6 +22,8 @@ export class IndexReader {
   constructor(file) {
     const db = new Database(file, { readonly: true });
     db.pragma(`cache_size = -${CACHE_KIB}`);
+    // Nobody writes to a finished index, so its read lock is taken once, not for each statement.
+    db.pragma("locking_mode = EXCLUSIVE");
     this.#db = db;
     this.#sql = {
       matches: db.prepare("SELECT rowid FROM search(?) ORDER BY rowid LIMIT ?").pluck(),

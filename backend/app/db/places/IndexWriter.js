@@ -3,7 +3,7 @@ import Database from "better-sqlite3";
 import { Boundaries } from "./Boundaries.js";
 import { Scratch } from "./Scratch.js";
 
-const SCHEMA = `
+const schema = (prefixLengths) => `
   CREATE TABLE places (
     id INTEGER PRIMARY KEY, -- Most important first, so that a search can stop early.
     draft_id INTEGER, kind TEXT, name TEXT, lat REAL, lng REAL, importance REAL, routable INTEGER,
@@ -24,17 +24,17 @@ const SCHEMA = `
   CREATE TABLE vocabulary (word TEXT PRIMARY KEY) WITHOUT ROWID;
   CREATE VIRTUAL TABLE search USING fts5(
     name, alias, area, tag,
-    content = '', columnsize = 0, detail = column, tokenize = ascii, prefix = '1 2 3'
+    content = '', columnsize = 0, detail = column, tokenize = ascii, prefix = '${prefixLengths}'
   );
   -- The terms are merged once at the end, so gather them in large runs until then.
-  INSERT INTO search (search, rank) VALUES ('hashsize', 16000000), ('automerge', 0);`;
+  INSERT INTO search (search, rank) VALUES ('hashsize', 4000000), ('automerge', 0);`;
 
 const FINISH = `
   CREATE INDEX towns_by_position ON places (lat, lng) WHERE reach_km IS NOT NULL;
   CREATE INDEX towns_by_world_id ON places (world_id) WHERE world_id IS NOT NULL;
   INSERT INTO search (search) VALUES ('optimize');
   CREATE VIRTUAL TABLE temp.terms USING fts5vocab(main, search, col);
-  INSERT OR IGNORE INTO vocabulary SELECT term FROM terms WHERE col IN ('name', 'alias');
+  INSERT OR IGNORE INTO vocabulary SELECT term FROM terms WHERE col <> 'tag';
   COMMIT;`;
 
 /** Writes one index file. Places are drafted in any order, then published by importance. */
@@ -42,13 +42,14 @@ export class IndexWriter {
   #db;
   #sql;
 
-  constructor(file) {
+  /** Starts of words up to `longestPrefix` letters get an index, which costs disk and build time. */
+  constructor(file, { longestPrefix }) {
     const db = new Database(file);
     // The file is staged and thrown away on failure, so it needs no journal. Unsafe mode allows
     // that, and writing while a read is under way.
     db.unsafeMode();
     db.pragma("journal_mode = OFF");
-    db.exec(SCHEMA);
+    db.exec(schema(Array.from({ length: longestPrefix }, (_, at) => at + 1).join(" ")));
     this.scratch = new Scratch(db, `${file}.scratch`);
     this.boundaries = new Boundaries(db);
     db.exec("BEGIN");

@@ -10,7 +10,7 @@ export async function buildPlaceIndex({ directory, regions, previousDirectory, o
   const worker = new Worker(new URL("build/worker.js", import.meta.url), {
     workerData: { directory, regions, previousDirectory },
     execArgv: [],
-    resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 256 },
+    resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 200 },
   });
   worker.on("message", (fraction) => onProgress?.(fraction));
   await once(worker, "exit");

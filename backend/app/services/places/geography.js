@@ -26,8 +26,7 @@ export function centreOfCell(cell, degrees) {
 }
 
 /** The index term for a point's square, which lets a search ask for nearby places only. */
-export const cellTag = (point, degrees) =>
-  `0c${Math.round(degrees * 10)}x${cellOf(point, degrees)}`;
+export const cellTag = (point, degrees) => `¤${Math.round(degrees * 10)}x${cellOf(point, degrees)}`;
 
 /** The widths of those squares: a town, and a day trip. */
 export const TAG_DEGREES = [0.1, 1];

@@ -1,11 +1,11 @@
 import { haversineKm } from "#domain";
 
+import { FARTHEST_ROAD_M } from "../routing/RoadEngine.js";
 import { boxAround, cellOf, centreOfCell } from "./geography.js";
 
 const CELL_DEGREES = 0.001;
 
-// How far the routing engine looks for a road around a waypoint.
-const SNAP_KM = 1;
+const SNAP_KM = FARTHEST_ROAD_M / 1000;
 
 /** Records the squares, about 100 m wide, that a drivable road passes through. */
 export function markRoad(index, points) {
@@ -24,8 +24,9 @@ export function markRoad(index, points) {
   for (const cell of cells) index.addRoadCell(cell);
 }
 
-export function isNearRoad(index, point, km = SNAP_KM) {
-  const { north, west, east } = boxAround(point, km);
+/** Whether the routing engine will find a road for a waypoint here. */
+export function isNearRoad(index, point) {
+  const { north, west, east } = boxAround(point, SNAP_KM);
   const rows = Math.ceil((north - point.lat) / CELL_DEGREES);
   // Outwards from the point's own row, where most places have their road.
   for (let turn = 0; turn <= 2 * rows; turn++) {
@@ -34,7 +35,7 @@ export function isNearRoad(index, point, km = SNAP_KM) {
       cellOf({ lat, lng: west }, CELL_DEGREES),
       cellOf({ lat, lng: east }, CELL_DEGREES),
     );
-    if (cells.some((cell) => haversineKm(point, centreOfCell(cell, CELL_DEGREES)) <= km))
+    if (cells.some((cell) => haversineKm(point, centreOfCell(cell, CELL_DEGREES)) <= SNAP_KM))
       return true;
   }
   return false;

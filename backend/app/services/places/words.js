@@ -31,8 +31,11 @@ export function fold(text) {
     .trim();
 }
 
-/** What two spellings of one name, or of one house number, have in common. */
+/** What two spellings of one name have in common. */
 export const keyOf = (text) => fold(text).replaceAll(" ", "");
+
+/** The same for a house number, where 5/2 is not 52. */
+export const houseKeyOf = (number) => number.toLowerCase().replace(/\s/g, "");
 
 /** The folded forms in which people type a name: Städtle as "stadtle" and "staedtle". */
 export function spellingsOf(name) {
@@ -48,8 +51,8 @@ export function spellingsOf(name) {
   return [...new Set(spellings)].filter(Boolean);
 }
 
-/** The index term that finds a place by the whole of one of its names. */
-export const wholeNameTag = (folded) => `0n${folded.replaceAll(" ", "")}`;
+/** The index term that finds a place by the whole of one of its names. No word has its §. */
+export const wholeNameTag = (folded) => `§${folded.replaceAll(" ", "")}`;
 
 /** The distinct words of some folded texts, as one text. */
 export function distinctWords(texts) {

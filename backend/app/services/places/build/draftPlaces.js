@@ -2,7 +2,7 @@ import { haversineKm } from "#domain";
 
 import { boxAround, centreOf, nearestTo } from "../geography.js";
 import { isNearRoad } from "../roadCells.js";
-import { fold, keyOf, spellingsOf } from "../words.js";
+import { fold, houseKeyOf, keyOf, spellingsOf } from "../words.js";
 import { categoryWords } from "./categoryWords.js";
 
 const ADDRESS_VOTE_KM = 0.25;
@@ -13,7 +13,7 @@ const LONGEST_RANGE = 20;
 
 /** The numbers under which a house is found: "12-16" under 12, 14 and 16, and "3;5" under both. */
 function numberKeys(number) {
-  const parts = number.split(/[;,+&-]/).map(keyOf);
+  const parts = number.split(/[;,+&-]/).map(houseKeyOf);
   const [first, last] = /^(\d+) ?- ?(\d+)$/.exec(number)?.slice(1).map(Number) ?? [];
   if (last - first <= LONGEST_RANGE) {
     for (let between = first + 2; between < last; between += 2) parts.push(String(between));

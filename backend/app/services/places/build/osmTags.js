@@ -59,16 +59,19 @@ function namesOf(tags) {
 }
 
 /** Whether the routing engine lets a car use this way. */
-export function isDrivable(tags) {
+function isDrivable(tags) {
   if (tags.area === "yes" || tags.service === "emergency_access") return false;
   const access = ACCESS_KEYS.map((key) => tags[key]).find(Boolean);
-  if (tags.route === "ferry" || lookUp(ROAD_IMPORTANCE, roadClassOf(tags))) {
+  if (lookUp(ROAD_IMPORTANCE, roadClassOf(tags))) {
     return !CLOSED.has(access);
   }
   return (
     Boolean(lookUp(FOOTPATH_IMPORTANCE, tags.highway)) && access !== tags.access && OPEN.has(access)
   );
 }
+
+/** Whether a trip can start or stop on this way. */
+export const takesWaypoints = (tags) => isDrivable(tags) && (tags.tunnel ?? "no") === "no";
 
 function townFrom(tags) {
   const usual = lookUp(TOWN_POPULATION, tags.place);

@@ -5,7 +5,7 @@ import { readSampleRoads } from "../../maps/sampleRoads.js";
 import { centreOf } from "../geography.js";
 import { markRoad } from "../roadCells.js";
 import { distinctWords, fold } from "../words.js";
-import { boundaryOf, featuresOf, isDrivable } from "./osmTags.js";
+import { boundaryOf, featuresOf, takesWaypoints } from "./osmTags.js";
 import { patchOf } from "./TownFinder.js";
 
 const OUTLINE_POINTS = 6;
@@ -17,7 +17,7 @@ function thinned(nodeIds) {
   return [...new Set(nodeIds)].filter((_, position) => position % step === 0);
 }
 
-const wayOf = (tags = {}) => ({ features: featuresOf("way", tags), drivable: isDrivable(tags) });
+const wayOf = (tags = {}) => ({ features: featuresOf("way", tags), isRoad: takesWaypoints(tags) });
 
 function keepFeature(scratch, feature, { lat, lng }) {
   scratch.addFeature({ ...feature, lat, lng }, patchOf({ lat, lng }));
@@ -45,7 +45,7 @@ function noteWays({ scratch }, ways) {
   }
   for (const { tags, refs } of ways) {
     const way = wayOf(tags);
-    if (way.drivable) scratch.addWay(refs, way);
+    if (way.isRoad) scratch.addWay(refs, way);
     else if (way.features.length > 0) scratch.addWay(thinned(refs), way);
   }
 }
@@ -86,14 +86,14 @@ async function readSample() {
 async function storeRegion(index, region, onProgress) {
   const ways = await (region.sample ? readSample() : readExtract(index, region, onProgress));
   const box = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity };
-  for (const { features, drivable, boundaryId, points, isWhole } of ways) {
+  for (const { features, isRoad, boundaryId, points, isWhole } of ways) {
     if (boundaryId && isWhole) index.boundaries.addWay(boundaryId, points);
     if (points.length === 0) continue;
     for (const feature of features) {
       const point = feature.type === "road" ? points[points.length >> 1] : centreOf(points);
       keepFeature(index.scratch, feature, point);
     }
-    if (!drivable) continue;
+    if (!isRoad) continue;
     markRoad(index, points);
     for (const { lat, lng } of points) {
       box.south = Math.min(box.south, lat);

@@ -6,19 +6,20 @@ import { IndexReader } from "../../../db/places/IndexReader.js";
 import { IndexWriter } from "../../../db/places/IndexWriter.js";
 import { draftPlaces } from "./draftPlaces.js";
 import { gatherTowns } from "./gatherTowns.js";
-import { publishDrafts } from "./publish.js";
+import { publish } from "./publish.js";
 import { readRegion } from "./readRegion.js";
 import { Suggestions } from "./Suggestions.js";
 import { TownFinder } from "./TownFinder.js";
-import { draftWorldTowns } from "./worldTowns.js";
+import { worldTowns } from "./worldTowns.js";
 
 const { directory, regions, previousDirectory } = workerData;
 const READING_SHARE = 0.5;
+const WORLD_SHARE = 0.25;
 
 const report = (fraction) => parentPort.postMessage(fraction);
 
-async function writeIndex(file, fill) {
-  const index = new IndexWriter(file);
+async function writeIndex(file, options, fill) {
+  const index = new IndexWriter(file, options);
   try {
     await fill(index);
     index.finish();
@@ -30,10 +31,9 @@ async function writeIndex(file, fill) {
 async function provideWorldTowns() {
   const previous = previousDirectory && worldFile(previousDirectory);
   if (previous && existsSync(previous)) return copyFileSync(previous, worldFile(directory));
-  await writeIndex(worldFile(directory), async (index) => {
-    await draftWorldTowns(index);
-    report(0.6);
-    publishDrafts(index);
+  await writeIndex(worldFile(directory), { longestPrefix: 3 }, (index) => {
+    const drafts = worldTowns(index, (share) => report(READING_SHARE + WORLD_SHARE * share));
+    for (const draft of drafts) publish(index, draft);
   });
 }
 
@@ -46,7 +46,7 @@ async function indexRegions(index) {
   }
   index.boundaries.seal();
   await provideWorldTowns();
-  report(0.75);
+  report(READING_SHARE + WORLD_SHARE);
 
   const world = new IndexReader(worldFile(directory));
   try {
@@ -58,7 +58,8 @@ async function indexRegions(index) {
   report(0.9);
 
   const suggestions = new Suggestions();
-  publishDrafts(index, (id, place) => suggestions.consider(id, place));
+  for (const draft of index.scratch.draftsByImportance())
+    suggestions.consider(publish(index, draft), draft);
   index.addFact("suggestions", suggestions.choose());
   index.addFact(
     "regions",
@@ -67,5 +68,6 @@ async function indexRegions(index) {
 }
 
 mkdirSync(directory, { recursive: true });
-await writeIndex(regionalFile(directory), indexRegions);
+// Words such as "strasse" are in most of a country's places, too many to gather for each search.
+await writeIndex(regionalFile(directory), { longestPrefix: 7 }, indexRegions);
 report(1);

@@ -1,10 +1,14 @@
 import { sortedBy } from "../geography.js";
+import { houseKeyOf } from "../words.js";
 import { candidatesFor } from "./candidates.js";
 import { partsOf, readingsOf, withoutFillers } from "./readings.js";
 import { WHOLLY_NAMED, placeScore, textScore } from "./score.js";
-import { withSlips } from "./slips.js";
+import { Slips } from "./slips.js";
 
 const MAX_RESULTS = 8;
+
+// With its region and country.
+const MOST_TOWN_WORDS = 8;
 
 // On the scale of score.js.
 const HOUSE = { exact: 2, lettered: 1, missing: -0.5, notAStreet: -4.5 };
@@ -29,12 +33,8 @@ export class Ranking {
 
     if (!this.#isSettled()) {
       const looser = readings.flatMap(withoutFillers);
-      const slips = {
-        indexes: [this.#regional, this.#world],
-        known: new Map(),
-        anyLength: this.#hits.size === 0,
-      };
-      const slipped = readings.flatMap((reading) => withSlips(reading, slips));
+      const slips = new Slips([this.#regional, this.#world], this.#hits.size === 0);
+      const slipped = readings.flatMap((reading) => slips.applyTo(reading));
       for (const reading of [...looser, ...slipped]) this.#collect(reading, true);
     }
     if (this.#hits.size === 0 && readings.length > 0) {
@@ -59,10 +59,10 @@ export class Ranking {
 
   #collect(reading, isGuess = false) {
     const { terms, number, penalty, ignores } = reading;
+    const towns =
+      terms.length <= MOST_TOWN_WORDS ? candidatesFor(this.#world, reading, this.#near) : [];
     // A town on the road map is in both indexes, and the regional record says more.
-    const elsewhere = candidatesFor(this.#world, reading, this.#near).filter(
-      ({ worldId }) => !this.#regional.holdsWorldTown(worldId),
-    );
+    const elsewhere = towns.filter(({ worldId }) => !this.#regional.holdsWorldTown(worldId));
     for (const candidate of [...candidatesFor(this.#regional, reading, this.#near), ...elsewhere]) {
       const fit = textScore(candidate, terms);
       if (fit === -Infinity || (ignores && fit < WHOLLY_NAMED)) continue;
@@ -78,7 +78,7 @@ export class Ranking {
 
   #housesOn(place, number) {
     if (place.kind !== "street") return [{ ...place, bonus: HOUSE.notAStreet }];
-    const key = number.toLowerCase();
+    const key = houseKeyOf(number);
     const houses = this.#regional.addresses(place.draftId, key).map((house) => ({
       ...place,
       ...house,

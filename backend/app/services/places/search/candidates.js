@@ -2,15 +2,17 @@ import { TAG_DEGREES, cellTag } from "../geography.js";
 import { wholeNameTag } from "../words.js";
 
 const PER_LOOKUP = 24;
-const NARROW_ENOUGH = 60;
+const NARROW_ENOUGH = 40;
 
 // Every large city has some foreign name for each first letter.
 const SHORTEST_ALIAS_START = 3;
 
-function formsOf({ word, equivalents, slips, slipsAreStarts }) {
+function formsOf({ word, equivalents, slips, slipsAreStarts }, _, terms) {
+  // A lone word has been looked up as typed before its slips are.
+  const asTyped = terms.length === 1 && slips.length > 0 ? [] : [word];
   return slipsAreStarts
-    ? { prefixes: [word, ...slips], words: equivalents }
-    : { prefixes: [word], words: [...equivalents, ...slips] };
+    ? { prefixes: [...asTyped, ...slips], words: equivalents }
+    : { prefixes: asTyped, words: [...equivalents, ...slips] };
 }
 
 /** The tags of the four squares closest to each point. */
@@ -36,6 +38,11 @@ function wholeNames(terms) {
  */
 export function candidatesFor(index, { terms }, near) {
   const forms = terms.map(formsOf);
+  // Long queries mostly fail on a word that the index lacks, which is cheaper to see on its own.
+  const isAbsent = ({ prefixes, words }) =>
+    index.knownPrefixes([...prefixes, ...words]).length === 0;
+  if (forms.some(isAbsent)) return [];
+
   const isShort = terms.length === 1 && terms[0].word.length < SHORTEST_ALIAS_START;
   const nameColumns = isShort ? ["name"] : ["name", "alias"];
   const each = (columns) => forms.map((form) => ({ columns, ...form }));
@@ -61,5 +68,5 @@ export function candidatesFor(index, { terms }, near) {
     ...nearby.slice(0, 1).map((squares) => [...exact, squares]),
   ];
   const ids = lookups.flatMap((conditions) => index.idsMatching(conditions, PER_LOOKUP));
-  return index.places([...first.slice(0, PER_LOOKUP * 2), ...ids]);
+  return index.places([...first.slice(0, PER_LOOKUP), ...ids]);
 }

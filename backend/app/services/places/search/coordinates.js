@@ -30,8 +30,8 @@ function typedPoint(text) {
     .replace(/[()[\]]/g, "")
     .replace(/\s+/g, " ")
     .trim();
-  // "12,5" is a number on its way to being typed, and no position.
-  if (/^\d+,\d+$/.test(clean)) return undefined;
+  // "12,5" and "12 5" are more likely a number or an address on its way than a position.
+  if (/^\d+[, ]\d+$/.test(clean)) return undefined;
   const signFirst = (SIGNED.exec(clean) ?? LETTER_FIRST.exec(clean))?.slice(1);
   const parts = signFirst ?? LETTER_LAST.exec(clean)?.slice(1);
   if (!parts) return undefined;

@@ -4,10 +4,11 @@ import { equivalentsOf } from "./abbreviations.js";
 const MAX_WORDS = 12;
 const MOST_SPLITS = 3;
 const HOUSE_NUMBER =
-  /(?<![\p{L}\d])(\d{1,5})(?: ?([a-z])(?![\p{L}\d.'’/-]))?(?: ?- ?\d{1,4})?(?![\p{L}\d])/giu;
+  /(?<![\p{L}\d])(\d{1,5}(?:\/\d{1,2})?)(?: ?([a-z])(?![\p{L}\d.'’/-]))?(?: ?- ?\d{1,4})?(?![\p{L}\d])/giu;
 const POSTCODE =
   /(?<![\p{L}\d])(?:(?:[a-z]{1,2}-)?\d{4,5}|\d{3} \d{2}(?= \p{L})|[a-z]{2,3} ?\d{3,4})(?![\p{L}\d])/giu;
 const NUMBER_SIGN = /\b(?:no|nr|num)\b\.? ?(?=\d)/gi;
+const GLUED_NUMBER = /(?<=\p{L}{4})(?=\d)/gu;
 const FILLERS = new Set(
   "the of in at near de del dels della di du des d la le les l el il am an der im bei i".split(" "),
 );
@@ -27,7 +28,7 @@ function addressReadings(text, penalty) {
   return [...new Set([numbers[0], numbers.at(-1)])].filter(Boolean).flatMap((match) => {
     const [found, digits, letter = ""] = match;
     const withNumber = (rest, number) => readingOf(rest, { number, penalty });
-    const readings = [withNumber(cut(text, match), `${Number(digits)}${letter}`)];
+    const readings = [withNumber(cut(text, match), digits + letter)];
     if (found.includes(" ") && letter) {
       readings.push(withNumber(cut(text, { index: match.index, 0: digits }), digits));
     }
@@ -41,7 +42,7 @@ function addressReadings(text, penalty) {
  */
 export function readingsOf(query) {
   const text = query.normalize("NFC").replace(/\s+/g, " ");
-  const bare = text.replace(NUMBER_SIGN, "");
+  const bare = text.replace(NUMBER_SIGN, "").replace(GLUED_NUMBER, " ");
   const readings = [readingOf(text), ...addressReadings(bare, 0)];
   const postcode = [...bare.matchAll(POSTCODE)].at(-1);
   if (postcode) {

@@ -1,12 +1,13 @@
-const LETTERS = "abcdefghijklmnopqrstuvwxyz";
+// The last is a folded ß.
+const LETTERS = [..."abcdefghijklmnopqrstuvwxyz", "ss"];
 const SHORTEST_WORD = 3;
 const SHORTEST_PREFIX = 6;
 const LONGEST_WORD = 24;
-const MOST_TERMS = 6;
+const MOST_SUSPECTS = 4;
 
 /** Every word that one dropped, added, changed or swapped letter makes of `word`. */
 function neighboursOf(word) {
-  const letters = new Set(LETTERS + word);
+  const letters = new Set([...LETTERS, ...word]);
   const neighbours = new Set();
   for (let at = 0; at <= word.length; at++) {
     const [before, after] = [word.slice(0, at), word.slice(at + 1)];
@@ -19,27 +20,55 @@ function neighboursOf(word) {
   return [...neighbours].filter((other) => !other.startsWith(word) && other.length > 2);
 }
 
-/**
- * Gives each term the words of `indexes` that it may be a slip of. The last may be unfinished, so
- * when it is long enough to tell, its slips are the starts of words. Three letters are too few to
- * tell a slip by, unless `anyLength` says that nothing else was found.
- */
-export function withSlips(reading, { indexes, known, anyLength }) {
-  const shortest = anyLength ? SHORTEST_WORD : SHORTEST_WORD + 1;
-  const terms = reading.terms.map((term, position) => {
-    const { word } = term;
-    const fits = word.length >= shortest && word.length <= LONGEST_WORD && !/\d/.test(word);
-    if (!fits || position < reading.terms.length - MOST_TERMS) return term;
-    const slipsAreStarts = position === reading.terms.length - 1 && word.length >= SHORTEST_PREFIX;
-    const key = `${word} ${slipsAreStarts}`;
-    if (!known.has(key)) {
+/** Finds, for one search, the words of `indexes` that a typed word may be a slip of. */
+export class Slips {
+  #indexes;
+  #foundNothing;
+  #known = new Map();
+
+  /** When the search as typed `foundNothing`, more words are suspected, and shorter ones. */
+  constructor(indexes, foundNothing) {
+    this.#indexes = indexes;
+    this.#foundNothing = foundNothing;
+  }
+
+  /** The reading with `slips` on its suspect terms, as a list that is empty when there are none. */
+  applyTo(reading) {
+    const suspects = this.#suspectsAmong(reading.terms);
+    const terms = reading.terms.map((term) => {
+      if (!suspects.includes(term)) return term;
+      // The last word may be unfinished, so if it is long enough to tell, its slips are starts.
+      const slipsAreStarts = term === reading.terms.at(-1) && term.word.length >= SHORTEST_PREFIX;
+      return { ...term, slips: this.#slipsOf(term.word, slipsAreStarts), slipsAreStarts };
+    });
+    return terms.some(({ slips }) => slips.length > 0) ? [{ ...reading, terms }] : [];
+  }
+
+  #suspectsAmong(terms) {
+    const shortest = this.#foundNothing ? SHORTEST_WORD : SHORTEST_WORD + 1;
+    const words = terms.filter(
+      ({ word, equivalents }) =>
+        word.length >= shortest &&
+        word.length <= LONGEST_WORD &&
+        !/\d/.test(word) &&
+        equivalents.length === 0,
+    );
+    const unknown = words.filter(({ word }) =>
+      this.#indexes.every((index) => index.knownPrefixes([word]).length === 0),
+    );
+    // A slip can also make a real word, such as "vela" for "vella".
+    return (unknown.length > 0 ? unknown : words).slice(this.#foundNothing ? -MOST_SUSPECTS : -2);
+  }
+
+  #slipsOf(word, asStarts) {
+    const key = `${word} ${asStarts}`;
+    if (!this.#known.has(key)) {
       const neighbours = neighboursOf(word);
-      const found = indexes.flatMap((index) =>
-        slipsAreStarts ? index.knownPrefixes(neighbours) : index.knownWords(neighbours),
+      const found = this.#indexes.flatMap((index) =>
+        asStarts ? index.knownPrefixes(neighbours) : index.knownWords(neighbours),
       );
-      known.set(key, [...new Set(found)]);
+      this.#known.set(key, [...new Set(found)]);
     }
-    return { ...term, slips: known.get(key), slipsAreStarts };
-  });
-  return terms.some(({ slips }) => slips.length > 0) ? [{ ...reading, terms }] : [];
+    return this.#known.get(key);
+  }
 }

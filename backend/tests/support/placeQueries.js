@@ -1,0 +1,123 @@
+import Database from "better-sqlite3";
+import fc from "fast-check";
+
+import { haversineKm } from "#domain";
+
+import { regionalFile, worldFile } from "../../app/db/places/indexFiles.js";
+
+const PLACES = `
+  SELECT name, town, country, lat, lng FROM places JOIN areas ON areas.id = area_id WHERE kind = ?`;
+const HOUSES = `
+  SELECT name, number, town, addresses.lat, addresses.lng
+  FROM addresses JOIN places USING (draft_id) JOIN areas ON areas.id = area_id WHERE key = lower(number)`;
+
+function rowsOf(file, sql, ...values) {
+  const db = new Database(file, { readonly: true });
+  try {
+    return db.prepare(sql).all(...values);
+  } finally {
+    db.close();
+  }
+}
+
+const withoutAccents = (text) =>
+  text
+    .normalize("NFD")
+    .replace(/\p{M}/gu, "")
+    .replace(/ß/g, "ss")
+    .replace(/ħ/gi, "h")
+    .replace(/ł/gi, "l");
+
+const abbreviated = (text) =>
+  text
+    .replace(/(s)tra(ss|ß)e\b/i, "$1tr.")
+    .replace(/\bStreet\b/, "St")
+    .replace(/\bRoad\b/, "Rd")
+    .replace(/^Avinguda/, "Av.");
+
+const anyStyle = fc.constantFrom(
+  (text) => text,
+  (text) => text.toLowerCase(),
+  (text) => withoutAccents(text).toUpperCase(),
+  (text) => withoutAccents(abbreviated(text)).replace(/[,.]/g, "").toLowerCase(),
+  abbreviated,
+);
+
+/** One letter dropped, doubled, changed or swapped, anywhere in a word of five letters or more. */
+const anySlip = fc.tuple(fc.nat(3), fc.nat(1000), fc.constantFrom(..."aeioustnrlkm")).map(
+  ([kind, position, letter]) =>
+    (text) =>
+      text.replace(/\p{L}{5,}/u, (word) => {
+        const at = position % (word.length - 1);
+        const [before, own, next, after] = [
+          word.slice(0, at),
+          word[at],
+          word[at + 1],
+          word.slice(at + 2),
+        ];
+        return before + [next, own + own + next, letter + next, next + own][kind] + after;
+      }),
+);
+
+/**
+ * Seeded random searches for places in the index, typed as people do, by kind of search. Each is
+ * `{ q, near?, isWanted(place) }`.
+ */
+export function randomSearches(directory, count, seed) {
+  const regional = (kind) => rowsOf(regionalFile(directory), PLACES, kind);
+  const streets = regional("street");
+  const towns = regional("town");
+  const cities = rowsOf(worldFile(directory), `${PLACES} AND importance > 4.5`, "town");
+  const houses = rowsOf(regionalFile(directory), HOUSES);
+
+  const searches = (rows, type) => {
+    if (rows.length === 0) return [];
+    const picks = fc.tuple(fc.nat(rows.length - 1), anyStyle, anySlip, fc.boolean());
+    return fc.sample(fc.noBias(picks), { numRuns: count, seed }).map(([row, style, slip, flip]) => {
+      const wanted = rows[row];
+      const joined = (name, town) => (flip ? `${town}, ${name}` : `${name}, ${town}`);
+      const { text, near } = type(wanted, { slip, flip, joined });
+      return {
+        q: style(text),
+        near,
+        isWanted: (place) => haversineKm(place, wanted) < (rows === cities ? 3 : 0.002),
+      };
+    });
+  };
+  const nearby = ({ lat, lng }) => `${(lat + 0.01).toFixed(5)},${(lng - 0.01).toFixed(5)}`;
+
+  const kinds = {
+    "street and town": searches(streets, ({ name, town }, { joined }) => ({
+      text: joined(name, town),
+    })),
+    "street near a waypoint": searches(streets, (street) => ({
+      text: street.name,
+      near: nearby(street),
+    })),
+    "street and misspelt town": searches(streets, ({ name, town }, { slip }) => ({
+      text: `${name}, ${slip(town)}`,
+    })),
+    address: searches(houses, ({ name, number, town }, { flip, joined }) => ({
+      text: joined(flip || number.length > 2 ? `${name} ${number}` : `${number} ${name}`, town),
+    })),
+    "point of interest": searches(regional("poi"), ({ name, town }, { joined }) => ({
+      text: joined(name, town),
+    })),
+    "misspelt town on the map": searches(towns, ({ name }, { slip }) => ({ text: slip(name) })),
+    "city and country": searches(cities, ({ name, country }) => ({ text: `${name}, ${country}` })),
+    "misspelt city": searches(cities, ({ name }, { slip }) => ({ text: slip(name) })),
+  };
+  // The sample has no houses or points of interest.
+  return Object.fromEntries(Object.entries(kinds).filter(([, list]) => list.length > 0));
+}
+
+/** Seeded random points up to a kilometre from the map's places, so some are off its roads. */
+export function randomPoints(directory, count, seed) {
+  const places = rowsOf(regionalFile(directory), PLACES, "poi");
+  const metres = fc.integer({ min: -1000, max: 1000 });
+  const picks = fc.noBias(fc.tuple(fc.nat(places.length - 1), metres, metres));
+  return fc.sample(picks, { numRuns: count, seed }).map(([row, north, east]) => ({
+    lat: (places[row].lat + north / 111_000).toFixed(6),
+    lng: (places[row].lng + east / 85_000).toFixed(6),
+  }));
+}
