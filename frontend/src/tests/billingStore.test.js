@@ -87,6 +87,14 @@ describe("buying", () => {
     expect(app.isPro()).toBe(true);
   });
 
+  test("ends on the store's event when the call itself is never answered", async () => {
+    appStore.trouble.order = new Promise(() => {});
+    const buying = billing.buy();
+    await settle();
+    appStore.completePayment();
+    expect(await buying).toMatchObject({ isPro: true });
+  });
+
   test("gives Pro on a device whose storage is full", async () => {
     const app = await launchState();
     const full = new Error("disk is full");

@@ -1,16 +1,19 @@
 import { useQuery } from "@tanstack/react-query";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { useAction } from "../../hooks/useAction";
 import { billing } from "../../services/billing";
 import { buyPro, restorePro } from "../../store/entitlementSlice";
-import { scalable } from "../../theme";
+import { scalable, space } from "../../theme";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import Waiting from "../ui/Waiting";
 import BillingOutcome from "./BillingOutcome";
+
+// With large text or a phone on its side, the offer would otherwise fill the screen.
+const MOST_OF_SCREEN = 0.6;
 
 function Price({ product: { data, error, isFetching, refetch } }) {
   if (data) {
@@ -36,8 +39,13 @@ export default function ProOffer() {
   const product = useQuery({ queryKey: ["proProduct"], queryFn: billing.getProduct });
   const buy = useAction(buyPro);
   const restore = useAction(restorePro);
+  const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN;
   return (
-    <>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.offer, { maxHeight }]}
+      contentContainerStyle={styles.content}
+    >
       <BillingOutcome action={restore.submittedAt > buy.submittedAt ? restore : buy} />
       <Price product={product} />
       <Row>
@@ -57,11 +65,14 @@ export default function ProOffer() {
           style={styles.restore}
         />
       </Row>
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // Leaves room for the focus ring, which scrolling would clip.
+  offer: { margin: -space.xxs },
+  content: { gap: space.xs, padding: space.xxs },
   buy: { flexGrow: 3, flexBasis: scalable(130) },
   restore: { flexGrow: 1, flexBasis: scalable(130) },
 });

@@ -50,6 +50,7 @@ export const ownedPurchases = async () => (await getAvailablePurchases()).filter
  */
 export async function placeOrder(order) {
   const listeners = [];
+  let timer;
   try {
     return await new Promise((resolve, reject) => {
       listeners.push(
@@ -62,10 +63,11 @@ export async function placeOrder(order) {
       requestPurchase(order).then((answer) => {
         const purchases = [answer ?? []].flat();
         if (purchases.length > 0) resolve(purchases);
-        else setTimeout(resolve, LATE_EVENT_MS, []);
+        else timer = setTimeout(resolve, LATE_EVENT_MS, []);
       }, reject);
     });
   } finally {
+    clearTimeout(timer);
     for (const listener of listeners) listener.remove();
   }
 }

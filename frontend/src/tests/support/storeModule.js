@@ -58,8 +58,8 @@ export const appStore = {
       purchases: [],
       // What happens in the payment sheet: "pay", "wait", or an error code.
       sheet: "pay",
-      // By step ("connect", "products", "purchases", "sync", "finish"): an error code to reject
-      // with, or a promise to wait for.
+      // By step ("connect", "products", "purchases", "order", "sync", "finish"): an error code to
+      // reject with, or a promise to wait for.
       trouble: {},
       orders: [],
       finished: new Set(),
@@ -129,6 +129,7 @@ globalThis.expo.modules.ExpoIap = {
   getAvailableItems: () => reach("purchases", appStore.purchases),
   async requestPurchase(order) {
     appStore.orders.push(order);
+    await reach("order");
     return isIos ? appleSheet() : playSheet();
   },
   ...(isIos
