@@ -11,8 +11,10 @@ const EVEN_INSET = { top: 28, right: 28, bottom: 28, left: 28 };
 const ROUNDED = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
 const TOUCH_WIDTH = 28;
 
-// In a browser the library's onPress puts unknown attributes on the element.
-const pressProps = (onPress) => (Platform.OS === "web" ? { onClick: onPress } : { onPress });
+// In a browser the library's onPress puts unknown attributes on the element, and only null
+// stops it from replacing onClick.
+const pressProps = (onPress) =>
+  Platform.OS === "web" ? { onPress: null, onClick: onPress } : { onPress };
 
 /**
  * Routes and numbered pins, drawn with no tile service. It fills its parent. `line` is the chosen

@@ -8,7 +8,14 @@ import { useReducedMotion } from "../../hooks/useReducedMotion";
 
 const STILL = { activationAnimationDuration: 0, dropAnimationDuration: 0, activeItemScale: 1 };
 
-export const Handle = Sortable.Handle;
+/** The part of a row that it is dragged by. A Pressable would lose its touches to the drag. */
+export function Handle(props) {
+  return (
+    <Sortable.Handle>
+      <Sortable.Touchable {...props} />
+    </Sortable.Handle>
+  );
+}
 
 // A component of its own, ahead of the grid, so that its effect runs before the grid's do.
 function ScrollLink({ from, to }) {

@@ -1,5 +1,5 @@
 import { useContext } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { size } from "../../theme";
 import Icon from "../ui/Icon";
@@ -41,20 +41,18 @@ export default function Grip({ label, isOpen, onStep, onToggle }) {
       </Tap>
     );
   }
-  // The drag gesture takes every touch, and reports a tap as a drop in the same place.
   return (
-    <Handle>
-      <View
-        {...control}
-        accessible
-        role="button"
-        tabIndex={0}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-        onKeyDown={actOnKey}
-      >
-        {icon}
-      </View>
+    <Handle
+      {...control}
+      accessible
+      role="button"
+      tabIndex={0}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
+      onKeyDown={actOnKey}
+      onTap={onToggle}
+    >
+      {icon}
     </Handle>
   );
 }

@@ -18,15 +18,15 @@ export default function WaypointList({ list, scrollRef }) {
   const ids = useMemo(() => order.split(","), [order]);
   if (isLoading && !isFetched) return <Waiting label="Opening the planner…" />;
 
-  function drop(from, to) {
-    if (from === to) list.toggleMoveButtons(ids[from]);
-    else list.arrangement.move(from, to);
-  }
-
   return (
     <WaypointListContext value={{ ...list, Handle: drag?.Handle }}>
       {drag ? (
-        <drag.default ids={ids} renderRow={renderRow} scrollRef={scrollRef} onDrop={drop} />
+        <drag.default
+          ids={ids}
+          renderRow={renderRow}
+          scrollRef={scrollRef}
+          onDrop={list.arrangement.move}
+        />
       ) : (
         ids.map((item) => renderRow({ item }))
       )}

@@ -1,0 +1,202 @@
+import { decodeLine, haversineKm } from "#domain";
+
+import { loadConfig } from "../backend/app/core/config.js";
+import { openDatabase } from "../backend/app/db/database.js";
+import { ageLink } from "../backend/tests/support/shares.js";
+import {
+  button,
+  checkbox,
+  field,
+  finishTrip,
+  makeTrip,
+  openApp,
+  openPlanner,
+  planRoute,
+  removeTrip,
+  saveTrip,
+  shareTrip,
+  visibleById,
+  visibleText,
+} from "./support/app.js";
+import { expect, test } from "./support/fixtures.js";
+
+const lineOf = (page, name) => page.getByRole("listitem").filter({ hasText: name });
+
+async function claim(participant, name) {
+  await lineOf(participant, name).getByRole("button", { name: "I've paid" }).click();
+  await participant.getByRole("button", { name: "Yes, mark as paid" }).click();
+}
+
+async function refresh(page) {
+  await button(page, "Refresh paid status").click();
+  await expect(page.getByText("The paid status is up to date.")).toBeVisible();
+}
+
+/** The organiser has shared the usual trip, and a participant has its page open. */
+const shared = test.extend({
+  participant: async ({ page, openBrowser }, use) => {
+    await makeTrip(page);
+    const participant = await openBrowser({ javaScriptEnabled: false });
+    await participant.goto(await shareTrip(page));
+    await use(participant);
+  },
+});
+
+shared("Acceptance 8: Paid claim", async ({ page, participant }) => {
+  await expect(lineOf(participant, "Ben")).toContainText("10.53");
+  await claim(participant, "Ben");
+  await expect(checkbox(page, "Paid: Ben")).not.toBeChecked();
+  await refresh(page);
+  await expect(checkbox(page, "Paid: Ben")).toBeChecked();
+  await expect(checkbox(page, "Paid: Cleo")).not.toBeChecked();
+
+  // Opening the trip refreshes it too.
+  await claim(participant, "Cleo");
+  await button(page, "Back").click();
+  await expect(page.getByTestId("trip")).toContainText("1 of 3 paid");
+  await page.getByTestId("trip").click();
+  await expect(checkbox(page, "Paid: Cleo")).toBeChecked();
+});
+
+shared("Acceptance 9: Expired link", async ({ page, participant, backend }) => {
+  const link = participant.url();
+  const db = await openDatabase(loadConfig({ DATA_DIR: backend.dataDir }));
+  await ageLink(db, { id: link.split("/").at(-1) }, 8);
+  await db.destroy();
+
+  await participant.reload();
+  await expect(participant.getByText("This result has expired")).toBeVisible();
+
+  await button(page, "Refresh paid status").click();
+  await expect(page.getByText(/expired or not found/)).toBeVisible();
+  expect(await shareTrip(page)).not.toBe(link);
+});
+
+shared("Acceptance 12: Delete trip", async ({ page, participant }) => {
+  const deleted = page.waitForResponse((response) => response.request().method() === "DELETE");
+  await removeTrip(page);
+  await expect(page.getByText("No trips yet")).toBeVisible();
+  await deleted;
+  await participant.reload();
+  await expect(participant.getByText(/expired or not found/i)).toBeVisible();
+});
+
+shared("an offline delete reaches the server after a restart", async ({ page, participant }) => {
+  const status = async () => (await participant.request.get(participant.url())).status();
+  await page.route("**/shares/*", (route) => route.abort());
+  await removeTrip(page);
+  await expect(page.getByText("A deleted trip's link is still open")).toBeVisible();
+  await page.goto("about:blank");
+  expect(await status()).toBe(200);
+
+  await page.unrouteAll();
+  await openApp(page);
+  await expect.poll(status).toBe(404);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+shared(
+  "an edit after payment shows the difference, on the same link",
+  async ({ page, participant }) => {
+    const link = participant.url();
+    await claim(participant, "Ben");
+    await refresh(page);
+    await button(page, "Edit").click();
+    await button(page, "Step 2: Costs").click();
+    await field(page, "Toll").fill("16");
+    await button(page, "Next: people").click();
+    await saveTrip(page);
+    await expect(visibleById(page, "share").nth(1)).toContainText("€2.00 still owed");
+    await expect(checkbox(page, "Settled: Ben")).not.toBeChecked();
+
+    await button(page, "Update link").click();
+    await expect(button(page, "Update link")).toBeHidden();
+    await expect(visibleById(page, "link")).toHaveText(link);
+
+    // The participant's page still shows the old amounts.
+    await lineOf(participant, "Cleo").getByRole("button", { name: "I've paid" }).click();
+    await expect(participant.getByRole("alert")).toContainText("Nothing was marked as paid");
+    await expect(lineOf(participant, "Ben")).toContainText("2.00");
+    await expect(
+      lineOf(participant, "Cleo").getByRole("button", { name: "I've paid" }),
+    ).toBeVisible();
+  },
+);
+
+shared(
+  "the organiser's toggle beats an earlier claim, and reaches the page",
+  async ({ page, participant }) => {
+    const link = participant.url();
+    await claim(participant, "Ben");
+    await refresh(page);
+    await checkbox(page, "Paid: Ben").click();
+    await checkbox(page, "Paid: Cleo").click();
+    await expect(checkbox(page, "Paid: Cleo")).toBeChecked();
+    await refresh(page);
+    await expect(checkbox(page, "Paid: Ben")).not.toBeChecked();
+
+    await button(page, "Update link").click();
+    await expect(button(page, "Update link")).toBeHidden();
+    await participant.goto(link);
+    await expect(lineOf(participant, "Cleo").getByRole("button")).toHaveCount(0);
+    await claim(participant, "Ben");
+    await refresh(page);
+    await expect(checkbox(page, "Paid: Ben")).toBeChecked();
+  },
+);
+
+test("a retry after a lost answer gives the same link, not a second one", async ({ page }) => {
+  await makeTrip(page);
+  let firstLink;
+  const loseAnswer = async (route) => {
+    firstLink = (await (await route.fetch()).json()).link;
+    await route.abort();
+  };
+  await page.route("**/shares", loseAnswer, { times: 1 });
+  await button(page, "Share link").click();
+  await button(page, "Create link").click();
+  await expect(page.getByRole("alert")).toContainText("No connection");
+
+  await checkbox(page, "Paid: Ana").click();
+  await expect(visibleText(page, "1 of 3 paid")).toBeVisible();
+  await button(page, "Retry").click();
+  await expect(visibleById(page, "link")).toHaveText(firstLink);
+});
+
+test("the link can be copied", async ({ page, context }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await makeTrip(page);
+  const link = await shareTrip(page);
+  await button(page, "Copy link").click();
+  await expect(page.getByText("The link is copied.")).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(link);
+});
+
+test("the upload has no addresses, vehicle or route ends", async ({ page }) => {
+  await openPlanner(page);
+  const routed = page.waitForResponse("**/routes");
+  await planRoute(page, ["Linnégatan", "Kortedalavägen"]);
+  const route = decodeLine((await (await routed).json())[0].polyline);
+  await button(page, "Next: costs").click();
+  await finishTrip(page, { consumption: "6.789" });
+
+  const uploading = page.waitForRequest("**/shares");
+  await shareTrip(page);
+  const bytes = (await uploading).postData();
+  const { polyline, lines, ...rest } = JSON.parse(bytes);
+  expect(bytes).not.toMatch(/Linn|Kortedala|6\.789|petrol|lat"/);
+  expect(Object.keys(rest).sort()).toEqual([
+    "currency",
+    "distanceKm",
+    "distanceUnit",
+    "marks",
+    "title",
+    "total",
+  ]);
+  expect(Object.keys(lines[0]).sort()).toEqual(["amount", "name", "participantId"]);
+  const uploaded = decodeLine(polyline);
+  expect(uploaded.length).toBeGreaterThan(10);
+  for (const end of [route[0], route.at(-1)]) {
+    expect(Math.min(...uploaded.map((point) => haversineKm(point, end)))).toBeGreaterThan(0.299);
+  }
+});

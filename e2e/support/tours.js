@@ -1,0 +1,139 @@
+// Walks through every screen and state. Each tour calls `stop(name)` wherever there is one to check.
+import { expect } from "@playwright/test";
+
+import { emptyExtra } from "#domain";
+
+import {
+  addVehicle,
+  button,
+  checkbox,
+  choosePlace,
+  enterCosts,
+  enterPeople,
+  field,
+  heading,
+  openApp,
+  openPlanner,
+  openTab,
+  planRoute,
+  radio,
+  saveTrip,
+  shareTrip,
+  visibleById,
+} from "./app.js";
+import { seededTrip, storeTrips } from "./seed.js";
+
+const LONG_NAME = "Wolfeschlegelsteinhausenberg";
+
+async function planning(page, stop) {
+  await openApp(page);
+  await stop("empty history");
+  await openPlanner(page);
+  await expect(page.getByTestId("sample-place").first()).toBeVisible();
+  await stop("planner");
+  await field(page, "Start").fill("kungs");
+  await expect(page.getByTestId("suggestion").first()).toBeVisible();
+  await stop("suggestions");
+  await planRoute(page, ["Linnégatan", "Kortedalavägen", "Hjalmar Brantingsgatan", "Delsjövägen"]);
+  await button(page, "Suggest a shorter order").click();
+  await page.getByRole("button", { name: /^Move Stop 1/ }).press("Enter");
+  await expect(button(page, "Use this order")).toBeVisible();
+  await stop("routes");
+
+  await button(page, "Next: costs").click();
+  await button(page, "Next: people").click();
+  await stop("costs with errors");
+  await radio(page, "Catalogue").click();
+  await field(page, "Search the catalogue").fill("golf");
+  await expect(page.getByTestId("catalogue-entry").first()).toBeVisible();
+  await stop("catalogue search");
+  await page.getByTestId("catalogue-entry").first().click();
+  await enterCosts(page, { consumption: null, toll: "10" });
+  await stop("costs");
+  await button(page, "Next: people").click();
+  await enterPeople(page, ["Ana Ruiz", "Ben", "Cleo"]);
+  await radio(page, "Selected").click();
+  await stop("participants");
+
+  await saveTrip(page);
+  await checkbox(page, "Paid: Ben").click();
+  await stop("result");
+  await button(page, "Share link").click();
+  await stop("share question");
+  await button(page, "Cancel").click();
+  const link = await shareTrip(page);
+  await checkbox(page, "Paid: Cleo").click();
+  await stop("shared result");
+  await button(page, "Back").click();
+  await stop("history");
+  await page.goto(link);
+  await stop("share page");
+}
+
+async function failures(page, stop) {
+  await openPlanner(page);
+  await choosePlace(page, "Start", "Göteborg");
+  await choosePlace(page, "Destination", "Kungsbacka");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await stop("off the map");
+  await page.route("**/routes", () => {});
+  await choosePlace(page, "Destination", "Partille");
+  await stop("finding routes");
+  await page.route("**/places?*", (route) => route.abort());
+  await field(page, "Start").fill("Mölndal");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await stop("offline");
+  await page.evaluate(() => localStorage.setItem("trip:damaged", "{"));
+  await openApp(page);
+  await expect(page.getByText(/could not be read$/)).toBeVisible();
+  await stop("history with notices");
+}
+
+async function extremes(page, stop) {
+  const trip = seededTrip({
+    names: Array.from({ length: 60 }, (_, index) => `${LONG_NAME}${index}`),
+    change(draft) {
+      draft.currency = "IDR";
+      draft.title = `${LONG_NAME} reunion, by the long way round the lakes and back`;
+      draft.manualDistance.text = "49999";
+      draft.prices.petrol.text = "13000";
+      draft.extras = [{ ...emptyExtra("ferry", "other"), text: "999999999", label: LONG_NAME }];
+    },
+  });
+  await storeTrips(page, [trip]);
+  await openApp(page);
+  await stop("history with a huge trip");
+  await page.getByTestId("trip").click();
+  await expect(visibleById(page, "share")).toHaveCount(60);
+  await stop("result for 60");
+  await button(page, "Edit").click();
+  await button(page, "Step 3: People").click();
+  await expect(page.getByText("A trip can have at most 60 people.")).toBeVisible();
+  await stop("60 participants");
+}
+
+async function garage(page, stop) {
+  await openApp(page);
+  await openTab(page, "Vehicles");
+  await stop("no vehicles");
+  await addVehicle(page, { name: `${LONG_NAME} estate`, consumption: "6" });
+  await stop("vehicles");
+  await page.getByRole("button", { name: new RegExp(LONG_NAME) }).click();
+  await stop("vehicle form");
+  await button(page, "Delete vehicle").click();
+  await stop("delete question");
+  await button(page, "Cancel").click();
+  await button(page, "Back").click();
+
+  await openTab(page, "Settings");
+  await stop("settings");
+  await page.getByRole("button", { name: /^Currency/ }).click();
+  await field(page, "Search currencies").fill("kr");
+  await stop("currency");
+  await page.goto("/app/pro");
+  await expect(button(page, "Buy Pro")).toBeEnabled();
+  await expect(heading(page, "Pro")).toBeVisible();
+  await stop("paywall");
+}
+
+export const tours = { planning, failures, extremes, garage };
