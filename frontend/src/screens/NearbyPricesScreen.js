@@ -14,7 +14,8 @@ function NearbyPricesScreen({ form, navigation }) {
   const backToCosts = () => navigation.popTo("Costs", { draftId: form.draft.id }, { merge: true });
 
   function renderContent() {
-    if (!isPro) return <ProOnly message="Pro shows official fuel prices near you." />;
+    if (!isPro)
+      return <ProOnly reason="prices" message="Pro shows official fuel prices near you." />;
     if (form.reading.energyType !== "electric") {
       return <PricesNearMe form={form} onDone={backToCosts} />;
     }

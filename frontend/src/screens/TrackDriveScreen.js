@@ -43,7 +43,11 @@ function TrackDriveScreen({ form, navigation }) {
   if (isPro && !drive) return <DriveSetup {...{ form, header }} />;
   return (
     <Screen header={header}>
-      {drive ? <DriveInProgress /> : <ProOnly message="Pro measures a drive by GPS as you go." />}
+      {drive ? (
+        <DriveInProgress />
+      ) : (
+        <ProOnly reason="tracking" message="Pro measures a drive by GPS as you go." />
+      )}
     </Screen>
   );
 }

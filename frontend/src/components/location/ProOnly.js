@@ -5,12 +5,12 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 
 /** Stands in for a location feature that was reached without Pro, so that nothing is asked. */
-export default function ProOnly({ message }) {
+export default function ProOnly({ reason, message }) {
   const navigation = useNavigation();
   return (
     <Card title="Part of Pro">
       <AppText tone="secondary">{message}</AppText>
-      <Button label="See Pro" onPress={() => navigation.navigate("Paywall")} />
+      <Button label="See Pro" onPress={() => navigation.navigate("Paywall", { reason })} />
     </Card>
   );
 }

@@ -53,21 +53,34 @@ export async function readFix(timeout) {
 }
 
 let watchId = null;
+let latest = null;
 
-export async function stopFixes() {
+function clearWatch() {
   if (watchId !== null) navigator.geolocation.clearWatch(watchId);
   watchId = null;
 }
 
+// A browser may hand a new watcher the position that it already had, with its old time. A position
+// is therefore dated when it is first seen, and keeps that date when it is repeated.
+function dated(position) {
+  const { timestamp } = position;
+  if (latest?.timestamp !== timestamp) latest = { timestamp, t: Math.max(timestamp, Date.now()) };
+  return { ...toFix(position), t: latest.t };
+}
+
 /** Starts the fixes, or starts them again. Resolves to whether they go on in the background. */
 export async function startFixes({ onFix, onFailure }) {
-  await stopFixes();
+  clearWatch();
   watchId = navigator.geolocation.watchPosition(
-    // A position that has not changed keeps its old time, though it holds now.
-    (position) => onFix({ ...toFix(position), t: Math.max(position.timestamp, Date.now()) }),
+    (position) => onFix(dated(position)),
     // A watcher outlives every other error.
     (error) => error.code === PERMISSION_DENIED && noteOutcome(error).then(onFailure),
     { enableHighAccuracy: true, maximumAge: 0 },
   );
   return false;
+}
+
+export async function stopFixes() {
+  clearWatch();
+  latest = null;
 }

@@ -1,0 +1,118 @@
+import {
+  driveThrough,
+  expectRecording,
+  findTitle,
+  killApp,
+  setUpDrive,
+  startDrive,
+} from "./support/locationSteps";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { FREE, writeEntitlement } from "../services/billing/entitlement";
+import { isLocationOn, phone, returnToApp } from "./support/locationPhone";
+import { findField, press, renderApp, type } from "./support/renderApp";
+
+const benJoinsLater = () =>
+  fireEvent.press(screen.getAllByRole("radio", { name: "Joins later" })[1]);
+
+async function expectShares(...amounts) {
+  await type("Price", "2");
+  await press("Save trip");
+  await screen.findByTestId("total");
+  const shown = screen.getAllByTestId("amount").map(({ props }) => props.children);
+  expect(shown).toEqual(expect.arrayContaining(amounts));
+}
+
+beforeEach(setUpDrive);
+
+test("a pickup can be undone and made later, and sets the shares", async () => {
+  benJoinsLater();
+  await startDrive();
+  await driveThrough(0, 10);
+  await press("Pickup: Ben");
+  await screen.findByText("From 10 km");
+  await press("Undo pickup: Ben");
+  await driveThrough(50);
+  await press("Pickup: Ben");
+  await driveThrough(100);
+  await press("Finish");
+  await expectShares("€9.00", "€3.00");
+  expect(isLocationOn()).toBe(false);
+});
+
+test("Finish names someone who was never picked up, who then pays nothing", async () => {
+  benJoinsLater();
+  await startDrive();
+  await driveThrough(0, 100);
+  await press("Finish");
+  await screen.findByText(/riding nothing: Ben\./);
+  await press("Finish anyway");
+  await expectShares("€12.00", "€0.00");
+});
+
+test("typing the distance instead keeps the vehicle and people, and all ride all of it", async () => {
+  benJoinsLater();
+  await press("Start drive");
+  await press("Type the distance instead");
+  await type("Distance", "100");
+  await press("Next: costs");
+  await type("Price", "2");
+  await press("Next: people");
+  expect(await findField("Name 2")).toHaveDisplayValue("Ben");
+  expect(screen.getAllByText("€6.00")).toHaveLength(2);
+});
+
+test("location revoked mid-drive pauses, keeps the distance and offers typing", async () => {
+  await startDrive();
+  await driveThrough(0, 3);
+  phone.permission = "blocked";
+  await act(returnToApp);
+  await screen.findByText("Paused because location is no longer allowed");
+  await waitFor(() => expect(isLocationOn()).toBe(false));
+
+  await press("Resume");
+  await findTitle("Location is blocked");
+  await press("Type the distance instead");
+  await screen.findByText(/GPS measured 3 km/);
+  await findField("Distance");
+});
+
+test("a killed drive comes back paused, and a lapsed Pro can finish it", async () => {
+  await startDrive();
+  await driveThrough(0, 3);
+  await press("Drop-off: Ben");
+  await act(async () => {});
+  await killApp();
+  await writeEntitlement(FREE);
+  await renderApp();
+  await screen.findByText("Paused because the app was closed");
+  await waitFor(() => expect(isLocationOn()).toBe(false));
+
+  await press("Open drive");
+  await screen.findByText("From the start to 3 km");
+  await press("Resume");
+  await expectRecording();
+  await driveThrough(20, 22);
+  await press("Finish");
+  await screen.findByText(/GPS measured 5 km/);
+});
+
+test("a Finish that cannot be stored keeps the drive, and can be tried again", async () => {
+  await startDrive();
+  await driveThrough(0, 3);
+  const store = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockImplementation(async (key, text) => {
+    if (key.startsWith("draft:")) throw new Error("disk full");
+    return store(key, text);
+  });
+  await press("Finish");
+  await screen.findByText("The drive is paused, not finished");
+  AsyncStorage.setItem.mockImplementation(store);
+  expect(await AsyncStorage.getAllKeys()).toContain("track:000000");
+
+  await press("Finish");
+  await screen.findByText(/GPS measured 3 km/);
+  expect(await AsyncStorage.getAllKeys()).not.toContain("track:000000");
+});
