@@ -4,9 +4,15 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
 
-import { readAccess } from "../services/location";
+import { readAccess, readRoughPosition } from "../services/location";
 import { backend } from "./support/backend";
-import { isLocationOn, nativeCalls, phone, returnToApp } from "./support/locationPhone";
+import {
+  isLocationOn,
+  nativeCalls,
+  nativeLocation,
+  phone,
+  returnToApp,
+} from "./support/locationPhone";
 import { findField, makeTrip, press, renderApp } from "./support/renderApp";
 
 jest.mock("expo-linking", () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
@@ -149,17 +155,19 @@ test("an approximate location will not do for a drive", async () => {
   await expectRecording();
 });
 
-test("no fix within the time limit offers another try", async () => {
+test("the wait for a position ends after 15 seconds", async () => {
+  jest.useFakeTimers();
+  nativeLocation.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+  const position = readRoughPosition();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(await position).toBeNull();
+});
+
+test("no position offers another try, and the typed way", async () => {
   Object.assign(phone, { permission: "precise", hasFix: false });
-  const timers = jest.spyOn(global, "setTimeout");
   await openNearbyPrices();
-  await screen.findByText("Finding your position");
-  const index = timers.mock.calls.findIndex(([, delay]) => delay === 15_000);
-  const [runOut] = timers.mock.calls[index];
-  clearTimeout(timers.mock.results[index].value);
-  timers.mockRestore();
-  await act(async () => runOut());
   await findTitle("Your position was not found");
+  expect(screen.getByRole("button", { name: "Type the price instead" })).toBeVisible();
   expect(priceRequests).toEqual([]);
 
   phone.hasFix = true;

@@ -30,7 +30,9 @@ beforeEach(setUpDrive);
 test("a pickup can be undone and made later, and sets the shares", async () => {
   benJoinsLater();
   await startDrive();
+  await screen.findByText("Finding your position");
   await driveThrough(0, 10);
+  await screen.findByText("Recording");
   await press("Pickup: Ben");
   await screen.findByText("From 10 km");
   await press("Undo pickup: Ben");

@@ -25,9 +25,10 @@ export default function StationList({ form: { draft, reading, edit }, stations, 
     const { value } = convertPrice({ value: String(price), unit: "L" }, unit);
     const away = `${showKm(distanceKm, draft.manualDistance.unit)} away`;
     const detail = [away, showDate(new Date(updatedAt)), source].join(" · ");
-    const row = <MoneyRow name={name} detail={detail} amount={showMoney(value, currency)} />;
+    const amount = showMoney(value, currency);
+    const row = <MoneyRow {...{ name, detail, amount }} />;
     return currency === draft.currency ? (
-      <Tap key={index} onPress={() => choose(value)}>
+      <Tap key={index} aria-label={`${name}, ${detail}, ${amount}`} onPress={() => choose(value)}>
         {row}
       </Tap>
     ) : (

@@ -26,7 +26,9 @@ export default function LiveDrive({ form: { draft, reading, edit }, drive, heade
   const [heldFinish, setHeldFinish] = useState(null);
 
   const isRecording = drive.recordingSince !== null;
-  const riders = reading.counted.length > 1 ? reading.counted : [];
+  // Passengers come first, since they are the ones who get in and out.
+  const people = [...reading.counted].sort((first, second) => first.isDriver - second.isDriver);
+  const riders = people.length > 1 ? people : [];
   const awaited = riders.filter((person) => rideStage(person) === "awaited");
   const askToFinish = awaited.length > 0 ? setHeldFinish : finish.mutate;
   const finishByHand = () => askToFinish({ isManual: true });
@@ -62,7 +64,7 @@ export default function LiveDrive({ form: { draft, reading, edit }, drive, heade
         </Notice>
       )}
       {isRecording && drive.isForegroundOnly && (
-        <Notice message="Keep the app on screen. Here it cannot record in the background, so that stretch would count as a straight line." />
+        <Notice message="Keep the app on screen. Any stretch driven while it is hidden counts as a straight line." />
       )}
       {riders.length > 0 && (
         <Card title="People">

@@ -11,8 +11,8 @@ import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 
 const STAGES = {
-  fromStart: { pill: "In the car", tone: "success", undo: "Joins later" },
-  awaited: { pill: "Joins later", tone: "warning", undo: "Aboard from the start" },
+  fromStart: { pill: "In the car", tone: "success", undo: "Mark as joining later" },
+  awaited: { pill: "Joins later", tone: "warning", undo: "Mark as aboard from the start" },
   pickedUp: { pill: "In the car", tone: "success", undo: "Undo pickup" },
   droppedOff: { pill: "Dropped off", tone: "neutral", undo: "Undo drop-off" },
 };

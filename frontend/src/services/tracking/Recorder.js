@@ -36,6 +36,7 @@ export class Recorder {
       recordingSince: null,
       // What paused the drive, if the user did not: "closed", or the access that was left.
       interruption: stored.isRecording ? "closed" : null,
+      isLocating: false,
       hasNoFix: false,
       isForegroundOnly: false,
       writeProblem: null,
@@ -69,7 +70,7 @@ export class Recorder {
       clearInterval(timer);
       for (const stop of stops) stop();
     };
-    this.#show({ recordingSince: Date.now(), interruption: null });
+    this.#show({ recordingSince: Date.now(), interruption: null, isLocating: true });
     this.save();
   }
 
@@ -118,7 +119,9 @@ export class Recorder {
       this.#line.push(point);
     }
     if (this.#line.length >= 2 * LINE_POINTS) this.#line = simplifyLine(this.#line, LINE_POINTS);
-    if (points.length > 0) this.#show({ distanceKm: this.#track.distanceKm });
+    if (points.length > 0 || this.view.isLocating) {
+      this.#show({ distanceKm: this.#track.distanceKm, isLocating: false });
+    }
     // Android stops timers in the background, so the fixes drive the saving too.
     this.#saveIfDue();
   }

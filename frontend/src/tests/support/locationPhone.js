@@ -75,7 +75,8 @@ export const nativeLocation = eventSource({
   }),
   getCurrentPositionAsync: jest.fn(async () => {
     requirePermission();
-    return phone.hasFix ? locationAt(0) : new Promise(() => {});
+    if (!phone.hasFix) throw new Error("Current location is unavailable");
+    return locationAt(0);
   }),
   startLocationUpdatesAsync: jest.fn(async (name, options) => {
     requirePermission();
