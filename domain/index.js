@@ -35,7 +35,6 @@ export {
   distanceInKm,
   doubleDistance,
   fixDistance,
-  priceUnitsFor,
   unitsOfRegion,
 } from "./money/units.js";
 export { energyWorking } from "./money/working.js";

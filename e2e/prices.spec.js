@@ -25,7 +25,7 @@ test("one rounded position finds the stations, and a tap fills in the price", as
   await expect(stations).toHaveText([/REPSOL.*€1\.659/, /CEPSA.*€1\.70/, /BALLENOIL.*€1\.549/]);
   await stations.first().click();
   await expect(visibleText(page, "€9.95").first()).toBeVisible();
-  await expect(field(page, "Price")).toHaveValue(/^1\.6590?$/);
+  await expect(field(page, "Price")).toHaveValue("1.659");
   const reads = (await locationCalls(page)).filter((call) => call !== "query");
   expect(reads).toEqual(["getCurrentPosition"]);
 });

@@ -2,6 +2,7 @@
 import AxeBuilder from "@axe-core/playwright";
 
 import { button, field, openPlanner } from "./support/app.js";
+import { importMadridPrices } from "./support/driving.js";
 import { expect, test } from "./support/fixtures.js";
 import { layoutFaults, setTextSize } from "./support/layout.js";
 import { tours } from "./support/tours.js";
@@ -9,6 +10,7 @@ import { tours } from "./support/tours.js";
 const VIEWS = [
   { width: 320, text: 100 },
   { width: 1280, text: 100 },
+  { width: 320, text: 200 },
   { width: 390, text: 200 },
   { width: 390, text: 100 },
 ];
@@ -28,6 +30,8 @@ async function checkView(page, name, { width, text }) {
   await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${width}-${text}/${name}.png` });
   await page.setViewportSize({ width, height: 844 });
 }
+
+test.beforeAll(({ backend }) => importMadridPrices(backend));
 
 for (const colorScheme of ["light", "dark"]) {
   test.describe(colorScheme, () => {

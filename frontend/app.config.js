@@ -52,7 +52,8 @@ module.exports = {
   plugins: [
     "@react-native-community/datetimepicker",
     "expo-iap",
-    "expo-localization",
+    // The app is in English, and mirroring would flip the drawn pins but not their line.
+    ["expo-localization", { supportsRTL: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

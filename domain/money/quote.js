@@ -39,16 +39,25 @@ function extrasCostUnits({ extras = [], currency }) {
 }
 
 function roadParts(trip, payers) {
-  const evenly = { parts: payers.map(() => new Fraction(1, payers.length)), emptyPart: ZERO };
-  if (!trip.participants.some(hasPartialRide)) return evenly;
+  if (!trip.participants.some(hasPartialRide)) {
+    return { parts: payers.map(() => new Fraction(1, payers.length)), emptyPart: ZERO };
+  }
 
   const lengthKm =
     trip.trackedKm == null ? checkedKm(trip.distance) : exact(trip.trackedKm, "Tracked distance");
   const rides = new Map(trip.participants.map((person) => [person, readRide(person, lengthKm)]));
-  if (lengthKm.n === 0n) return evenly;
+  if (lengthKm.n > 0n)
+    return shareRoad(
+      payers.map((payer) => rides.get(payer)),
+      lengthKm,
+    );
+
+  // With no distance measured, all that is known is who got both in and out at the start.
+  const whole = new Fraction(1);
+  const rodeNothing = ({ pickupKm, dropoffKm }) => pickupKm != null && dropoffKm != null;
   return shareRoad(
-    payers.map((payer) => rides.get(payer)),
-    lengthKm,
+    payers.map((payer) => ({ from: ZERO, to: rodeNothing(payer) ? ZERO : whole })),
+    whole,
   );
 }
 

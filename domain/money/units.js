@@ -43,9 +43,6 @@ export function consumptionUnitsFor(energyType) {
   );
 }
 
-export const priceUnitsFor = (energyType) =>
-  energyType === "electric" ? ["KWH"] : ["L", "GAL_US"];
-
 /** Between a positive figure in `unit` and litres or kWh per 100 km. The same step goes both ways. */
 export function flipConsumption(value, unit) {
   const { per100, distance, energy } = lookUpUnit(CONSUMPTION_UNITS, unit);

@@ -26,6 +26,12 @@ describe("worked cases", () => {
     }
   });
 
+  test("when GPS measured nothing, someone never picked up still pays no fuel", () => {
+    const participants = [{}, { pickupKm: "0" }, { pickupKm: "0", dropoffKm: "0" }];
+    const { shares } = quoteTrip({ ...base, extras: [], trackedKm: "0", participants });
+    assert.deepEqual(shares, ["10.80", "10.80", "0.00"]);
+  });
+
   test("names who took a leftover unit and how far nobody paying rode", () => {
     assert.deepEqual(explainTrip(base).tookLeftover, [true, false, false]);
     const { trip } = cases.find(({ name }) => name === "a stretch with no payer");

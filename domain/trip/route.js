@@ -3,9 +3,9 @@ import { decodeLine, encodeLine, simplifyLine } from "../geo/line.js";
 const STORED_LINE_POINTS = 300;
 
 /** Gives the draft a copy of the option whose line is small enough to store. */
-export function chooseRoute(draft, option) {
-  const line = simplifyLine(decodeLine(option.polyline), STORED_LINE_POINTS);
-  draft.route = { ...option, polyline: encodeLine(line) };
+export function chooseRoute(draft, { polyline, distanceKm, durationMin, ferryKm, hasToll, legs }) {
+  const line = encodeLine(simplifyLine(decodeLine(polyline), STORED_LINE_POINTS));
+  draft.route = { polyline: line, distanceKm, durationMin, ferryKm, hasToll, legs };
 }
 
 export const isSameRoute = (first, second) =>

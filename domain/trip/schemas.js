@@ -11,7 +11,6 @@ import {
   ENERGY_TYPES,
   ENERGY_UNITS,
   consumptionUnitsFor,
-  priceUnitsFor,
 } from "../money/units.js";
 
 export const EXTRA_TYPES = ["toll", "parking", "other"];
@@ -101,7 +100,7 @@ export const settingsSchema = z.object({
   distanceUnit: unitOf(DISTANCE_UNITS),
   fuelUnit: z.enum(consumptionUnitsFor("petrol")),
   electricUnit: z.enum(consumptionUnitsFor("electric")),
-  fuelPriceUnit: z.enum(priceUnitsFor("petrol")),
+  fuelPriceUnit: z.enum(["L", "GAL_US"]),
   defaultFuelPrice: quantity(ENERGY_UNITS).nullable(),
   defaultKwhPrice: quantity(ENERGY_UNITS).nullable(),
   theme: z.enum(["system", "light", "dark"]),

@@ -38,7 +38,7 @@ export function seededTrip({
   if (route) {
     const line = decodeLine(route.polyline);
     draft.waypoints = [line[0], line.at(-1)].map((point, end) => {
-      const town = ["Gothenburg", "Partille"][end];
+      const town = ["Gothenburg", "Utby"][end];
       return { text: town, place: { ...point, label: town, town } };
     });
     chooseRoute(draft, route);

@@ -21,6 +21,7 @@ import {
   shareTrip,
   visibleById,
 } from "./app.js";
+import { moveTo, openAsPro, setUpDrive, startDrive } from "./driving.js";
 import { seededTrip, storeTrips } from "./seed.js";
 
 const LONG_NAME = "Wolfeschlegelsteinhausenberg";
@@ -37,6 +38,7 @@ async function planning(page, stop) {
   await planRoute(page, ["Linnégatan", "Kortedalavägen", "Hjalmar Brantingsgatan", "Delsjövägen"]);
   await button(page, "Suggest a shorter order").click();
   await page.getByRole("button", { name: /^Move Stop 1/ }).press("Enter");
+  await expect(button(page, "Move up")).toBeVisible();
   await expect(button(page, "Use this order")).toBeVisible();
   await stop("routes");
 
@@ -77,10 +79,10 @@ async function failures(page, stop) {
   await expect(page.getByRole("alert")).toBeVisible();
   await stop("off the map");
   await page.route("**/routes", () => {});
-  await choosePlace(page, "Destination", "Partille");
+  await choosePlace(page, "Destination", "Mölndal");
   await stop("finding routes");
   await page.route("**/places?*", (route) => route.abort());
-  await field(page, "Start").fill("Mölndal");
+  await field(page, "Start").fill("Majorna");
   await expect(page.getByRole("alert")).toBeVisible();
   await stop("offline");
   await page.evaluate(() => localStorage.setItem("trip:damaged", "{"));
@@ -136,4 +138,34 @@ async function garage(page, stop) {
   await stop("paywall");
 }
 
-export const tours = { planning, failures, extremes, garage };
+async function driving(page, stop) {
+  await openAsPro(page);
+  await setUpDrive(page, { names: ["Dana", LONG_NAME, "Ben"], later: ["Ben"] });
+  await stop("drive setup");
+  await button(page, "Start drive").click();
+  await expect(button(page, "Not now")).toBeVisible();
+  await stop("location question");
+  await button(page, "Not now").click();
+  await startDrive(page);
+  for (const kilometres of [0.3, 5]) await moveTo(page, kilometres);
+  await button(page, "Pickup: Ben").click();
+  await moveTo(page, 12);
+  await stop("live drive");
+  await button(page, "Pause").click();
+  await button(page, "Back").click();
+  await stop("history with a drive");
+  await button(page, "Open drive").click();
+  await button(page, "Finish").click();
+  await field(page, "Odometer at start").fill("1000");
+  await field(page, "Odometer at end").fill("1020");
+  await stop("costs after a drive");
+  await button(page, "Nearby prices").click();
+  await expect(heading(page, "Petrol, per litre")).toBeVisible();
+  await stop("nearby prices");
+  await page.getByRole("button", { name: /REPSOL/ }).click();
+  await saveTrip(page);
+  await stop("tracked result");
+}
+
+/** `driving` needs a backend with Madrid's prices. */
+export const tours = { planning, failures, extremes, garage, driving };

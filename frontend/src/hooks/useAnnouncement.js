@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
@@ -5,9 +6,12 @@ const PAUSE_MS = 400;
 
 /** Has a phone's screen reader say `text` when it changes. Browsers use the element's role. */
 export function useAnnouncement(text) {
+  const navigation = useNavigation();
   useEffect(() => {
     if (!text) return undefined;
-    const timer = setTimeout(() => AccessibilityInfo.announceForAccessibility(text), PAUSE_MS);
+    const announce = () =>
+      navigation.isFocused() && AccessibilityInfo.announceForAccessibility(text);
+    const timer = setTimeout(announce, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [text, navigation]);
 }

@@ -11,13 +11,20 @@ export function usePlaceSearch(text, near) {
   const settled = useSettled(wanted, TYPING_PAUSE_MS);
   const query = useQuery({
     queryKey: ["places", settled, near],
-    queryFn: ({ signal }) => findPlaces(settled, near, signal),
+    queryFn: async ({ signal }) => ({
+      text: settled,
+      places: await findPlaces(settled, near, signal),
+    }),
     enabled: settled !== "" && wanted !== "",
     placeholderData: keepPreviousData,
   });
+  // While a word grows, the last answer stays up. An answer for other text does not.
+  const answered = query.data?.text;
+  const isRelated =
+    answered && wanted && (wanted.startsWith(answered) || answered.startsWith(wanted));
   return {
-    places: (wanted && settled && query.data) || [],
-    isCurrent: settled === wanted && query.isSuccess && !query.isPlaceholderData,
+    places: isRelated ? query.data.places : [],
+    isCurrent: answered === wanted && !query.isPlaceholderData,
     error: wanted ? query.error : null,
     retry: () => query.refetch(),
   };

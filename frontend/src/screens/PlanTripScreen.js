@@ -9,8 +9,10 @@ import RouteProblem from "../components/plan/RouteProblem";
 import WaypointsCard from "../components/plan/WaypointsCard";
 import StepScreen from "../components/steps/StepScreen";
 import Card from "../components/ui/Card";
+import Segmented from "../components/ui/Segmented";
 import Waiting from "../components/ui/Waiting";
 import { useRouteOptions } from "../hooks/useRouteOptions";
+import { DISTANCE_LABELS } from "../services/display";
 
 function PlanTripScreen({ form }) {
   const { draft, edit } = form;
@@ -35,6 +37,13 @@ function PlanTripScreen({ form }) {
       <RouteChoices draft={draft} routes={routes} />
       <Card title="Or type the distance">
         <ManualDistanceField form={form} ref={distanceInput} />
+        <Segmented
+          bare
+          label="Distance unit"
+          options={DISTANCE_LABELS}
+          value={draft.manualDistance.unit}
+          onChange={(unit) => edit((next) => (next.manualDistance.unit = unit))}
+        />
       </Card>
       <MapCredit />
     </StepScreen>

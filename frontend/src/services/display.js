@@ -11,6 +11,10 @@ export const ENERGY_LABELS = {
   electric: "Electric",
 };
 
+export const DISTANCE_LABELS = { km: "Kilometres", mi: "Miles" };
+
+export const PRICE_UNIT_LABELS = { L: "Per litre", GAL_US: "Per US gallon" };
+
 export const EXTRA_LABELS = { toll: "Toll", parking: "Parking", other: "Other" };
 
 export const SPLIT_LABELS = { equal: "Everyone", passengers: "Passengers", selected: "Selected" };
@@ -70,6 +74,9 @@ export const showCount = (count, one, many = `${one}s`) =>
 /** The given units of a table, as the options of a Segmented. */
 export const unitLabels = (table, units) =>
   Object.fromEntries(units.map((unit) => [unit, table[unit].label]));
+
+export const showEnergyCostName = (energyType) =>
+  energyType === "electric" ? "Charging" : ENERGY_LABELS[energyType];
 
 export const showVehicleFacts = ({ energyType, consumption }) =>
   `${ENERGY_LABELS[energyType]} · ${showConsumption(consumption)}`;

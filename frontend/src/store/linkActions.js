@@ -72,8 +72,11 @@ export const refreshPaid = (tripId) => (dispatch, getState) =>
 /** Removes a trip at once. Its link follows when the server can be reached. */
 export const removeTrip = (tripId) => async (dispatch, getState) => {
   const { share } = selectTrip(getState(), tripId);
-  if (share) await dispatch(queueLinkRemoval(share.id));
+  const queueLink = async () => share && dispatch(queueLinkRemoval(share.id));
+  // Full storage has room for the queue's record only once the trip has gone.
+  await queueLink().catch(() => {});
   await dispatch(removeStoredTrip(tripId));
+  await queueLink();
   await dispatch(discardDraft(tripId));
 };
 

@@ -6,10 +6,12 @@ export function applySystemChrome({ scheme, colors }) {
   sheet.textContent = `
     :root { color-scheme: ${scheme}; }
     html, body { background: ${colors.page}; }
+    input { text-overflow: ellipsis; }
     [data-field] > input:focus-visible { outline: none !important; box-shadow: none !important; }
     :focus-visible, [data-field]:has(> input:focus-visible) {
       outline: 2px solid ${colors.action} !important;
       outline-offset: 2px;
       box-shadow: 0 0 0 2px ${colors.card} !important;
-    }`;
+    }
+    [data-field]:has(> input:focus-visible) { outline-offset: -1px; }`;
 }

@@ -14,7 +14,7 @@ import Tap from "../ui/Tap";
 import { paidSummary } from "./paidSummary";
 
 // The top is left clear for the pill.
-const DRAWING_INSET = { top: 52, right: 32, bottom: 22, left: 32 };
+const DRAWING_INSET = { top: 56, right: 32, bottom: 22, left: 32 };
 
 function HistoryCard({ trip }) {
   const styles = useStyles();
@@ -54,9 +54,9 @@ export default memo(HistoryCard);
 
 const useStyles = themedStyles((colors) => ({
   card: { ...cardSurface(colors), overflow: "hidden" },
-  picture: { height: 176, alignItems: "flex-end", padding: space.sm },
+  picture: { height: 188, alignItems: "flex-end", padding: space.sm },
   facts: { gap: space.xxs, paddingVertical: space.sm, paddingHorizontal: space.md },
   headline: { alignItems: "flex-start" },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(130) },
+  grow: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(130) },
   total: { maxWidth: "100%" },
 }));

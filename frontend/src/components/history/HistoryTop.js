@@ -23,7 +23,7 @@ export default function HistoryTop() {
   const dispatch = useDispatch();
   const [lastTrip] = useSelector(selectTripsByEntry);
   const isComplete = useSelector(selectAreTripsLoaded);
-  // Out of sight it would be redrawn, and announced, on every keystroke of a draft.
+  // Out of sight it would be redrawn on every keystroke of a draft.
   const isFocused = useIsFocused();
   const repeat = () => navigation.navigate("Costs", { draftId: dispatch(openRepeat(lastTrip)) });
 
@@ -33,9 +33,9 @@ export default function HistoryTop() {
       <View style={styles.top}>
         <StorageNotices />
         <LinkRemovalNotice />
+        <DriveInProgress />
         {lastTrip ? <HistoryStats /> : isComplete && <EmptyHistory />}
         <StartButtons />
-        <DriveInProgress />
         {isFocused && <UnfinishedTrips />}
         {lastTrip && (
           <Row spread style={styles.caption}>

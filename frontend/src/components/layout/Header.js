@@ -36,5 +36,5 @@ const useStyles = themedStyles((colors) => ({
   band: { backgroundColor: colors.header },
   content: { ...column, gap: space.sm, paddingVertical: space.lg },
   line: { gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(160) },
+  words: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(160) },
 }));

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { cardSurface, column, size, space, themedStyles } from "../../theme";
 import AppText from "../ui/AppText";
@@ -53,5 +53,6 @@ const useStyles = themedStyles((colors) => ({
   bar: { ...cardSurface(colors), flexDirection: "row", minHeight: size.tabBar, padding: 6 },
   tab: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: 22 },
   current: { backgroundColor: colors.raised },
-  label: { textAlign: "center" },
+  // Three labels share one line, so in a browser too they grow by half at most.
+  label: Platform.select({ web: { fontSize: "min(0.75rem, 18px)" } }),
 }));

@@ -21,8 +21,13 @@ export default function withDraft(DraftScreen) {
   }
 
   return function DraftGate({ navigation, route }) {
-    const draft = useSelector((state) => selectDraft(state, route.params.draftId));
-    const isLost = useIsFocused() && !draft;
+    const isFocused = useIsFocused();
+    // A step that is out of sight catches up when it is back, and not on every keystroke.
+    const draft = useSelector(
+      (state) => selectDraft(state, route.params.draftId),
+      (shown, latest) => shown === latest || !isFocused,
+    );
+    const isLost = isFocused && !draft;
     useEffect(() => {
       if (isLost) navigation.popTo("Tabs");
     }, [isLost, navigation]);

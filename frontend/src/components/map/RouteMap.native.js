@@ -1,17 +1,15 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import MapView, { Marker, Polyline } from "react-native-maps";
+import MapView from "react-native-maps";
 
 import { useReducedMotion } from "../../hooks/useReducedMotion";
-import { useColors, useScheme } from "../../theme";
-import Pin from "./Pin";
+import { useScheme } from "../../theme";
+import MapShapes, { toCoordinate } from "./MapShapes";
 import RouteDrawing from "./RouteDrawing";
 
 const EDGE_PADDING = { top: 40, right: 40, bottom: 40, left: 40 };
 // Fitting a single point would zoom in as far as the map can.
 const MARGIN_DEGREES = 0.002;
-
-const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 function cornersAround(points) {
   const edge = (pick, axis) =>
@@ -29,7 +27,6 @@ function cornersAround(points) {
 }
 
 function PlatformMap({ line, alternatives, pins, inset = EDGE_PADDING, points }) {
-  const colors = useColors();
   const scheme = useScheme();
   const isMotionReduced = useReducedMotion();
   const map = useRef(null);
@@ -43,10 +40,16 @@ function PlatformMap({ line, alternatives, pins, inset = EDGE_PADDING, points })
     map.current?.fitToCoordinates(corners, { edgePadding, animated: !isMotionReduced });
   }, [isReady, view, isMotionReduced]);
 
+  // Android's map loses a child when another is inserted before it, and forgets changed
+  // coordinates, so the shapes are replaced as a set. A drive's growing line keeps its key.
+  const shapesKey = JSON.stringify([
+    pins,
+    line.length > 1,
+    alternatives.map((other) => [other.points.length, other.points[other.points.length >> 1]]),
+  ]);
+
   return (
     <MapView
-      // Google's map takes its theme only as it is created.
-      key={scheme}
       ref={map}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={scheme}
@@ -55,33 +58,12 @@ function PlatformMap({ line, alternatives, pins, inset = EDGE_PADDING, points })
       showsUserLocation={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      // A map that pans takes the swipes meant for the page.
+      scrollEnabled={false}
       pitchEnabled={false}
       rotateEnabled={false}
     >
-      {alternatives.map(({ points: alternative, onPress }, index) => (
-        <Polyline
-          key={index}
-          testID={`alternative-${index}`}
-          coordinates={alternative.map(toCoordinate)}
-          strokeColor={colors.fieldEdge}
-          strokeWidth={5}
-          tappable
-          onPress={onPress}
-        />
-      ))}
-      {line.length > 1 && (
-        <Polyline
-          coordinates={line.map(toCoordinate)}
-          strokeColor={colors.action}
-          strokeWidth={6}
-          zIndex={1}
-        />
-      )}
-      {pins.map((pin) => (
-        <Marker key={pin.label} coordinate={toCoordinate(pin)} anchor={{ x: 0.5, y: 0.5 }}>
-          <Pin label={pin.label} />
-        </Marker>
-      ))}
+      <MapShapes key={shapesKey} {...{ line, alternatives, pins }} />
     </MapView>
   );
 }
@@ -89,6 +71,8 @@ function PlatformMap({ line, alternatives, pins, inset = EDGE_PADDING, points })
 /** Takes the same props as RouteDrawing, which stands in when there is nothing to put on a map. */
 export default function RouteMap({ line = [], alternatives = [], pins = [], inset }) {
   const points = [line, pins, ...alternatives.map((alternative) => alternative.points)].flat();
+  const scheme = useScheme();
   if (points.length === 0) return <RouteDrawing />;
-  return <PlatformMap {...{ line, alternatives, pins, inset, points }} />;
+  // Google's map takes its theme only as it is created.
+  return <PlatformMap key={scheme} {...{ line, alternatives, pins, inset, points }} />;
 }

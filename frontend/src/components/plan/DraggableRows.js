@@ -1,5 +1,6 @@
-import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useReducer } from "react";
+import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
@@ -25,13 +26,26 @@ function ScrollLink({ from, to }) {
   return null;
 }
 
+// With gesture-handler 2 on iOS, a grid that has been off screen can come back with its drag stuck.
+function useGridKey() {
+  const navigation = useNavigation();
+  const [key, renew] = useReducer((count) => count + 1, 0);
+  useEffect(
+    () => (Platform.OS === "ios" ? navigation.addListener("focus", renew) : undefined),
+    [navigation],
+  );
+  return key;
+}
+
 /** A column of rows that are dragged by a `Handle`. `scrollRef`'s view scrolls during a drag. */
 export default function DraggableRows({ ids, renderRow, scrollRef, onDrop }) {
   const scrollableRef = useAnimatedRef();
+  const gridKey = useGridKey();
   return (
     <GestureHandlerRootView style={styles.root}>
       <ScrollLink from={scrollRef} to={scrollableRef} />
       <Sortable.Grid
+        key={gridKey}
         columns={1}
         data={ids}
         renderItem={renderRow}

@@ -1,7 +1,7 @@
 import { useContext } from "react";
 import { StyleSheet } from "react-native";
 
-import { size } from "../../theme";
+import { radius, size } from "../../theme";
 import Icon from "../ui/Icon";
 import Tap from "../ui/Tap";
 import { WaypointListContext } from "./listContext";
@@ -17,44 +17,25 @@ const STEPS = { ArrowUp: -1, ArrowDown: 1, moveUp: -1, moveDown: 1 };
 export default function Grip({ label, isOpen, onStep, onToggle }) {
   const { Handle } = useContext(WaypointListContext);
 
-  function act(name) {
-    if (name in STEPS) onStep(STEPS[name]);
-    else onToggle();
-  }
-
-  function actOnKey(event) {
-    if (!["ArrowUp", "ArrowDown", "Enter", " "].includes(event.key)) return;
+  function stepOnArrow(event) {
+    if (!(event.key in STEPS)) return;
     event.preventDefault();
-    act(event.key);
+    onStep(STEPS[event.key]);
   }
 
-  const icon = <Icon name="grip-vertical" tone="secondary" />;
-  const control = { "aria-label": label, "aria-expanded": isOpen, style: styles.grip };
-  if (!Handle) {
-    return (
-      <Tap
-        {...control}
-        onPress={onToggle}
-        onKeyDown={(event) => event.key in STEPS && actOnKey(event)}
-      >
-        {icon}
-      </Tap>
-    );
-  }
-  return (
-    <Handle
-      {...control}
-      accessible
-      role="button"
-      tabIndex={0}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-      onKeyDown={actOnKey}
-      onTap={onToggle}
-    >
-      {icon}
-    </Handle>
-  );
+  const grip = {
+    role: "button",
+    "aria-label": label,
+    "aria-expanded": isOpen,
+    accessibilityActions: ACTIONS,
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+      actionName in STEPS ? onStep(STEPS[actionName]) : onToggle(),
+    onKeyDown: stepOnArrow,
+    style: styles.grip,
+    children: <Icon name="grip-vertical" tone="secondary" />,
+  };
+  if (!Handle) return <Tap {...grip} onPress={onToggle} />;
+  return <Handle {...grip} accessible tabIndex={0} onTap={onToggle} />;
 }
 
 const styles = StyleSheet.create({
@@ -63,6 +44,7 @@ const styles = StyleSheet.create({
     height: size.field,
     alignItems: "center",
     justifyContent: "center",
+    borderRadius: radius.small,
     touchAction: "none",
   },
 });

@@ -1,8 +1,9 @@
 import { isBlank } from "@tripcost/domain";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePlaceSearch } from "../../hooks/usePlaceSearch";
+import { useRowInput } from "../../hooks/useRowInput";
 import { space } from "../../theme";
 import AppText from "../ui/AppText";
 import RoundButton from "../ui/RoundButton";
@@ -16,7 +17,10 @@ const KEY_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 export default function PlaceField({ list, index, label, grip }) {
   const { waypoints } = list.form.draft;
   const { id, text, place } = waypoints[index];
-  const input = useRef(null);
+  const [input, inputProps] = useRowInput({
+    isNew: list.insertedId === id,
+    hasPlace: Boolean(place),
+  });
   const [highlighted, setHighlighted] = useState(0);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSearching = list.activeId === id && !place && !isBlank(text);
@@ -57,8 +61,7 @@ export default function PlaceField({ list, index, label, grip }) {
           placeholder={label}
           value={text}
           maxLength={LONGEST_SEARCH}
-          autoFocus={list.insertedId === id}
-          selectTextOnFocus={Boolean(place)}
+          {...inputProps}
           enterKeyHint="search"
           onFocus={() => list.activate(id)}
           onChangeText={type}

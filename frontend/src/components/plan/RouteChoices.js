@@ -6,6 +6,7 @@ import { space } from "../../theme";
 import MapFrame from "../map/MapFrame";
 import { pinsOf } from "../map/shapes";
 import Card from "../ui/Card";
+import Notice from "../ui/Notice";
 import OptionRow from "../ui/OptionRow";
 import Pill from "../ui/Pill";
 import Row from "../ui/Row";
@@ -32,6 +33,13 @@ function tagsOf(option, options, unit) {
   ].filter(Boolean);
 }
 
+function describeGaps(route, waypoints, unit) {
+  const placed = waypoints.filter(({ place }) => place);
+  const describe = ({ waypoint, distanceM }) =>
+    `The nearest road is ${showKm(distanceM / 1000, unit)} from ${placed[waypoint].text}.`;
+  return route?.offRoad?.map(describe).join(" ");
+}
+
 /** The map and the list of routes. Either one chooses. */
 export default function RouteChoices({ draft, routes: { options, choose } }) {
   const { unit } = draft.manualDistance;
@@ -39,7 +47,7 @@ export default function RouteChoices({ draft, routes: { options, choose } }) {
   const chosen = options.find(
     (option) => !draft.isManual && draft.route && isSameRoute(option, draft.route),
   );
-  if (pins.length === 0) return null;
+  if (pins.length < 2) return null;
 
   return (
     <>
@@ -69,6 +77,7 @@ export default function RouteChoices({ draft, routes: { options, choose } }) {
               </OptionRow>
             ))}
           </View>
+          <Notice tone="warning" message={describeGaps(chosen, draft.waypoints, unit)} />
         </Card>
       )}
     </>
@@ -76,6 +85,6 @@ export default function RouteChoices({ draft, routes: { options, choose } }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.xs },
+  card: { padding: space.xs, gap: space.xs },
   tags: { gap: space.xxs },
 });

@@ -15,14 +15,18 @@ import WaypointList from "./WaypointList";
 export default function WaypointsCard({ form, setWaypoint, scrollRef, onTypeDistance }) {
   const { draft, edit } = form;
   const arrangement = useArrangement(form);
-  const [activeId, activate] = useState(null);
+  const [activeId, setActiveId] = useState(null);
   const [insertedId, setInsertedId] = useState(null);
   const [movingId, setMovingId] = useState(null);
   const { message, isRefusal } = arrangement.status ?? {};
   useAnnouncement(message);
 
   const list = {
-    ...{ form, arrangement, activeId, activate, insertedId, movingId, setWaypoint, onTypeDistance },
+    ...{ form, arrangement, activeId, insertedId, movingId, setWaypoint, onTypeDistance },
+    activate(id) {
+      setActiveId(id);
+      setInsertedId(null);
+    },
     insert: (index) => setInsertedId(arrangement.insert(index)),
     toggleMoveButtons: (id) => setMovingId((current) => (current === id ? null : id)),
   };

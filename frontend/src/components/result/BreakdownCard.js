@@ -1,6 +1,6 @@
 import { energyWorking, padAmount } from "@tripcost/domain";
 
-import { ENERGY_LABELS, EXTRA_LABELS, showMoney, showNumber } from "../../services/display";
+import { EXTRA_LABELS, showEnergyCostName, showMoney, showNumber } from "../../services/display";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import MoneyRow from "../ui/MoneyRow";
@@ -33,7 +33,7 @@ export default function BreakdownCard({ trip }) {
   return (
     <Card title="How it adds up">
       <MoneyRow
-        name={vehicle.energyType === "electric" ? "Charging" : ENERGY_LABELS[vehicle.energyType]}
+        name={showEnergyCostName(vehicle.energyType)}
         amount={showMoney(quote.energy, currency)}
       >
         <AppText variant="small" tone="secondary">

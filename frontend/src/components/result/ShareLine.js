@@ -1,4 +1,4 @@
-import { smallestAmount } from "@tripcost/domain";
+import { rideStage, smallestAmount } from "@tripcost/domain";
 import { StyleSheet } from "react-native";
 
 import { showKm, showMoney } from "../../services/display";
@@ -8,12 +8,19 @@ import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 import Toggle from "../ui/Toggle";
 
-function describe({ person, status, tookLeftover }, { drive, distance, currency }) {
-  const at = (kilometres) => showKm(Number(kilometres), distance.unit);
+function describeRide(person, unit) {
+  if (rideStage(person) === "awaited") return ["Never picked up"];
+  const at = (kilometres) => showKm(Number(kilometres), unit);
+  return [
+    person.pickupKm && `In at ${at(person.pickupKm)}`,
+    person.dropoffKm && `Out at ${at(person.dropoffKm)}`,
+  ];
+}
+
+function describe({ person, status, tookLeftover }, { distance, currency }) {
   return [
     person.isDriver && "Driver",
-    drive && person.pickupKm !== null && `In at ${at(person.pickupKm)}`,
-    drive && person.dropoffKm !== null && `Out at ${at(person.dropoffKm)}`,
+    ...describeRide(person, distance.unit),
     tookLeftover && `Takes a leftover ${showMoney(smallestAmount(currency), currency)}`,
     status === "free" && "Nothing to pay",
   ]

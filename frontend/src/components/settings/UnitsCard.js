@@ -1,17 +1,11 @@
-import {
-  CONSUMPTION_UNITS,
-  ENERGY_UNITS,
-  consumptionUnitsFor,
-  convertPrice,
-  priceUnitsFor,
-} from "@tripcost/domain";
+import { CONSUMPTION_UNITS, consumptionUnitsFor, convertPrice } from "@tripcost/domain";
 
-import { unitLabels } from "../../services/display";
+import { DISTANCE_LABELS, PRICE_UNIT_LABELS, unitLabels } from "../../services/display";
 import Card from "../ui/Card";
 import Segmented from "../ui/Segmented";
 
 const CHOICES = {
-  distanceUnit: { label: "Distance unit", options: { km: "Kilometres", mi: "Miles" } },
+  distanceUnit: { label: "Distance unit", options: DISTANCE_LABELS },
   fuelUnit: {
     label: "Fuel consumption",
     options: unitLabels(CONSUMPTION_UNITS, consumptionUnitsFor("petrol")),
@@ -35,10 +29,8 @@ export default function UnitsCard({ settings, onChange }) {
         />
       ))}
       <Segmented
-        label="Fuel is priced per"
-        options={Object.fromEntries(
-          priceUnitsFor("petrol").map((unit) => [unit, ENERGY_UNITS[unit].name]),
-        )}
+        label="Fuel price"
+        options={PRICE_UNIT_LABELS}
         value={settings.fuelPriceUnit}
         onChange={(unit) =>
           onChange({

@@ -12,6 +12,7 @@ export default function StepBar({ steps, current, onOpen }) {
           key={step.screen}
           aria-label={`Step ${index + 1}: ${step.label}`}
           aria-current={step === current ? "step" : undefined}
+          accessibilityState={{ selected: step === current }}
           onPress={() => onOpen(step)}
           style={[styles.step, step === current && styles.current]}
         >

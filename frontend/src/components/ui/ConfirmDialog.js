@@ -20,7 +20,13 @@ export default function ConfirmDialog({
 }) {
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <Card title={title} style={styles.dialog}>
           <AppText tone="secondary">{message}</AppText>

@@ -30,6 +30,6 @@ export default function MoneyRow({ name, detail, amount, testID, children }) {
 const useStyles = themedStyles((colors) => ({
   row: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
   line: { alignItems: "flex-start" },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(120) },
+  words: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(120) },
   amount: { marginLeft: "auto", maxWidth: "100%" },
 }));

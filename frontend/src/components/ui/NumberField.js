@@ -1,5 +1,19 @@
+import { useState } from "react";
+
 import TextField from "./TextField";
 
 export default function NumberField(props) {
-  return <TextField inputMode="decimal" selectTextOnFocus {...props} />;
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <TextField
+      inputMode="decimal"
+      // This gives the iOS number pad its Done key.
+      enterKeyHint="done"
+      // Left on, Android selects the text again when the field moves, and the next digit replaces it.
+      selectTextOnFocus={!isFocused}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      {...props}
+    />
+  );
 }

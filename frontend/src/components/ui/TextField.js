@@ -31,6 +31,7 @@ export default function TextField({ label, bare, error, hint, suffix, style, ref
           aria-label={unit ? `${label}, ${unit}` : label}
           aria-invalid={Boolean(shownError)}
           aria-describedby={shownError || hint ? noteId : undefined}
+          accessibilityHint={shownError?.message || hint || undefined}
           autoComplete="off"
           autoCorrect={false}
           placeholderTextColor={colors.muted}
@@ -82,5 +83,5 @@ const useStyles = themedStyles((colors) => ({
     fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
   },
-  unit: { maxWidth: "55%", paddingLeft: space.xxs, paddingRight: space.sm },
+  unit: { maxWidth: "65%", paddingLeft: space.xxs, paddingRight: space.sm },
 }));

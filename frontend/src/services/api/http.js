@@ -32,6 +32,9 @@ function readAnswer(response, text) {
   throw new BackendError(OFFLINE);
 }
 
+const whenAborted = (signal) =>
+  new Promise((_, reject) => signal.addEventListener("abort", () => reject(new Error("Aborted"))));
+
 /** The app's only way to the network. Resolves to `{ data, headers }`. */
 export async function callBackend(path, { method = "GET", query, body, token, signal } = {}) {
   if (!API_URL && Platform.OS !== "web") throw new BackendError(NO_BACKEND);
@@ -50,7 +53,11 @@ export async function callBackend(path, { method = "GET", query, body, token, si
       body: body && JSON.stringify(body),
       signal: controller.signal,
     });
-    return readAnswer(response, await response.text());
+    // On Android, Expo never settles text() for a body that was cut off.
+    return readAnswer(
+      response,
+      await Promise.race([response.text(), whenAborted(controller.signal)]),
+    );
   } catch (error) {
     if (error instanceof BackendError || signal?.aborted) throw error;
     throw new BackendError(controller.signal.aborted ? TIMEOUT : OFFLINE);

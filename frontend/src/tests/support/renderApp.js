@@ -1,7 +1,6 @@
 // The whole app on a phone, against the stand-in backend, and steps through it.
 import { timeoutManager } from "@tanstack/react-query";
 import { configure, fireEvent, render, screen } from "@testing-library/react-native";
-import { ScrollView } from "react-native";
 
 import App from "../../../App";
 import "./backend";
@@ -11,9 +10,6 @@ jest.mock("expo-localization", () => ({
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// The stand-in scroll view has no native tag, and the drag list asks for one.
-ScrollView.prototype.getScrollableNode = () => 1;
 
 // Cached answers are dropped by timers, which would keep Jest running for minutes.
 timeoutManager.setTimeoutProvider({

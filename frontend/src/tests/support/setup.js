@@ -1,5 +1,6 @@
 // Stand-ins for native code: the library's own where it ships one.
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { ScrollView, TextInput } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -44,6 +45,10 @@ jest.mock("expo-secure-store/build/ExpoSecureStore", () => ({
   setValueWithKeyAsync: jest.fn(async (value, key) => void mockKeychain.set(key, value)),
   deleteValueWithKeyAsync: jest.fn(async (key) => void mockKeychain.delete(key)),
 }));
+
+// React Native's own stand-ins lack these.
+ScrollView.prototype.getScrollableNode = () => 1;
+TextInput.prototype.setSelection = jest.fn();
 
 setUpTests();
 

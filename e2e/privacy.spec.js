@@ -1,0 +1,41 @@
+import { openApp } from "./support/app.js";
+import { importMadridPrices } from "./support/driving.js";
+import { expect, test } from "./support/fixtures.js";
+import { tours } from "./support/tours.js";
+
+function recordRequests(context) {
+  const urls = [];
+  context.on("request", (request) => urls.push(new URL(request.url())));
+  return urls;
+}
+
+test("planning, sharing, tracking and prices call our own backend only, and set no cookie", async ({
+  page,
+  context,
+  backend,
+}) => {
+  const urls = recordRequests(context);
+  await importMadridPrices(backend);
+  await tours.driving(page, () => {});
+  await page.evaluate(() => localStorage.clear());
+  await tours.planning(page, () => {});
+  expect(urls.map(({ pathname }) => pathname)).toEqual(
+    expect.arrayContaining(["/places", "/routes", "/shares", "/prices/nearby"]),
+  );
+  expect(new Set(urls.map(({ origin }) => origin))).toEqual(new Set([backend.url]));
+  expect(await context.cookies()).toEqual([]);
+  expect(backend.output()).not.toMatch(/Linnégatan|Linn%C3|Ana Ruiz|57\.\d{3}/);
+});
+
+test("the first screen loads one script and three fonts, and calls no API", async ({
+  page,
+  context,
+}) => {
+  const urls = recordRequests(context);
+  await openApp(page);
+  await page.waitForLoadState("networkidle");
+  const kinds = urls
+    .map(({ pathname }) => pathname.split(".").at(-1))
+    .filter((kind) => kind !== "ico");
+  expect(kinds.sort()).toEqual(["/", "js", "woff2", "woff2", "woff2"]);
+});

@@ -1,0 +1,65 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { verifiedNow, writeEntitlement } from "../services/billing/entitlement";
+import { findField, finishTrip, openCosts, press, renderApp, type } from "./support/renderApp";
+
+async function addVehicle(name) {
+  await press("Add vehicle");
+  await type("Name", name);
+  await type("Consumption", "6");
+  await press("Save vehicle");
+  await screen.findByRole("button", { name: new RegExp(`^${name}`) });
+}
+
+async function removeVehicle(name) {
+  await press(new RegExp(`^${name}`));
+  await press("Delete vehicle");
+  await press("Delete");
+  await waitFor(() => expect(screen.getByRole("heading", { name: "Vehicles" })).toBeOnTheScreen());
+}
+
+async function openVehicles({ isPro }) {
+  await writeEntitlement(verifiedNow({ isPro }));
+  await renderApp();
+  await press("Vehicles", "tab");
+}
+
+async function expectPaywall() {
+  await press("Add vehicle");
+  expect(await screen.findByRole("heading", { name: "Pro" })).toBeOnTheScreen();
+  await press("Back");
+}
+
+test("Acceptance 4: Vehicle limit", async () => {
+  await openVehicles({ isPro: false });
+  await addVehicle("Golf");
+  await addVehicle("Clio");
+  await expectPaywall();
+});
+
+test("a lapsed Pro keeps every vehicle, and can add again below two", async () => {
+  await openVehicles({ isPro: true });
+  for (const name of ["Golf", "Clio", "Yaris"]) await addVehicle(name);
+
+  await openVehicles({ isPro: false });
+  expect(screen.getAllByText("Petrol · 6 L/100km")).toHaveLength(3);
+  await removeVehicle("Golf");
+  await expectPaywall();
+  await removeVehicle("Clio");
+  await addVehicle("Civic");
+});
+
+test("a catalogue figure can be overridden and saved as a vehicle", async () => {
+  await renderApp();
+  await openCosts();
+  await press("Catalogue", "radio");
+  await type("Search the catalogue", "sandero lpg");
+  fireEvent.press((await screen.findAllByTestId("catalogue-entry"))[0]);
+  expect(Number((await findField("Consumption")).props.value)).toBeGreaterThan(6);
+
+  await type("Consumption", "10");
+  await press("Save as my vehicle");
+  await screen.findByRole("radio", { name: /Dacia Sandero.*LPG · 10 L\/100km/, checked: true });
+  await finishTrip({ consumption: null });
+  expect(await screen.findByTestId("total")).toHaveTextContent("€46.00");
+});
