@@ -1,15 +1,17 @@
-import { readdirSync } from "node:fs";
+import { readFileSync, readdirSync } from "node:fs";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { ensureBrowser } from "./browser.js";
-import { runNode, runTool } from "./commands.js";
+import { CommandError, runNode, runTool } from "./commands.js";
 import { exportApp } from "./expo.js";
 import { fromRoot } from "./paths.js";
 import { buildWeb } from "./webBuild.js";
 
 const NODE_TEST_FOLDERS = ["domain", "backend", "scripts"];
+
+const TEST_PURCHASE_TEXT = "It unlocks Pro on this device";
 
 // Hermes ships no compiler for Linux on Arm.
 const BUNDLE_FLAGS =
@@ -29,11 +31,22 @@ async function lint() {
   await runTool("prettier", ["--check", "."]);
 }
 
+/** A release build must not be able to hand out Pro. Its texts are in the bundle as they are. */
+function refuseTestPurchase(folder) {
+  for (const name of readdirSync(folder)) {
+    if (readFileSync(path.join(folder, name)).includes(TEST_PURCHASE_TEXT)) {
+      throw new CommandError(`The test purchase is in the release bundle ${name}.`);
+    }
+  }
+}
+
 async function bundles() {
   const folder = await mkdtemp(path.join(tmpdir(), "trip-cost-bundles-"));
   try {
-    await exportApp("ios", folder, BUNDLE_FLAGS);
-    await exportApp("android", folder, BUNDLE_FLAGS);
+    for (const platform of ["ios", "android"]) {
+      await exportApp(platform, folder, BUNDLE_FLAGS);
+      refuseTestPurchase(path.join(folder, "_expo/static/js", platform));
+    }
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

@@ -1,0 +1,61 @@
+// The fixture is a device's storage as release 1.0 wrote it. It never changes: later releases must
+// open it whole. Its route is derived from OpenStreetMap data (© OpenStreetMap contributors, ODbL).
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+
+import { makeStore } from "../store";
+import { loadDevice } from "../store/launchSlice";
+import records from "./fixtures/deviceFormat1.json";
+import { goOffline } from "./support/backend";
+import { findField, press, renderApp } from "./support/renderApp";
+
+const pairs = Object.entries(records).map(([key, record]) => [key, JSON.stringify(record)]);
+
+const dataOf = (name) =>
+  Object.keys(records)
+    .filter((key) => key.startsWith(`${name}:`))
+    .map((key) => records[key].data);
+const byId = (name) => Object.fromEntries(dataOf(name).map((data) => [data.id, data]));
+
+beforeEach(async () => {
+  goOffline();
+  await AsyncStorage.multiSet(pairs);
+});
+
+test("every record of format 1 is read with all its fields, and left as it was", async () => {
+  const store = makeStore();
+  await store.dispatch(loadDevice());
+  const { launch, trips, drafts, vehicles, settings, entitlement, linkRemovals, drive } =
+    store.getState();
+
+  expect(launch).toEqual({ isReady: true, hasFailed: false, unreadableCount: 0 });
+  expect(trips.byId).toEqual(byId("trip"));
+  expect(drafts.byId).toEqual(byId("draft"));
+  expect(vehicles.entities).toEqual(byId("vehicle"));
+  expect(settings).toEqual(records.settings.data);
+  expect(entitlement.isPro).toBe(true);
+  expect(linkRemovals).toEqual(Object.keys(byId("link-removal")));
+  expect(drive.distanceKm).toBeCloseTo(3);
+  expect(drive.line).toHaveLength(3);
+  expect(await AsyncStorage.multiGet(Object.keys(records))).toEqual(pairs);
+});
+
+test.each([
+  ["Tracked drive", "€1.20"],
+  ["Around Gothenburg", "€4.21"],
+  ["200 km trip", "€33.40"],
+])("%s opens, and comes to %s again when it is edited", async (title, total) => {
+  await renderApp();
+  await press(new RegExp(title));
+  expect(await screen.findByTestId("total")).toHaveTextContent(total);
+  await press("Edit");
+  await press(/^Step \d: People/);
+  await press("Save trip");
+  expect(await screen.findByTestId("total")).toHaveTextContent(total);
+});
+
+test("its half-entered trip goes on from where it was", async () => {
+  await renderApp();
+  await press("Plan trip");
+  expect(await findField("Distance")).toHaveDisplayValue("77,7");
+});
