@@ -13,16 +13,9 @@ export {
   smallestAmount,
   sumAmounts,
 } from "./money/amounts.js";
-export {
-  currencyName,
-  currencyOfRegion,
-  findCurrencies,
-  isCurrency,
-  minorDigits,
-} from "./money/currency.js";
+export { currencyName, currencyOfRegion, findCurrencies, minorDigits } from "./money/currency.js";
 export * from "./money/fields.js";
-export { costPer100, explainTrip, priceTrip, quoteTrip } from "./money/quote.js";
-export { SPLIT_MODES } from "./money/split.js";
+export { costPer100, explainTrip, quoteTrip } from "./money/quote.js";
 export { paymentStanding } from "./money/standing.js";
 export {
   CONSUMPTION_UNITS,
@@ -33,7 +26,6 @@ export {
   convertConsumption,
   convertPrice,
   distanceInKm,
-  doubleDistance,
   fixDistance,
   unitsOfRegion,
 } from "./money/units.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
 import { describe, test } from "node:test";
-import { gunzipSync } from "node:zlib";
+import { brotliDecompressSync, gunzipSync } from "node:zlib";
 
 import { encodeLine } from "#domain";
 
@@ -149,10 +149,13 @@ describeOnEachDatabase("the share page", (backend) => {
       lng: step / 4000,
     }));
     const { id } = await api.newLink({ ...crowdedTrip(60), polyline: encodeLine(points) });
-    const { rawPayload } = await open(`/s/${id}`, { "accept-encoding": "gzip, br" });
-    assert.ok(rawPayload.length < 15_000);
     const plain = await open(`/s/${id}`, { "accept-encoding": "gzip;q=0" });
-    assert.equal(String(gunzipSync(rawPayload)), plain.body);
+    const readers = { gzip: gunzipSync, "gzip, br": brotliDecompressSync };
+    for (const [accepted, decompress] of Object.entries(readers)) {
+      const { rawPayload } = await open(`/s/${id}`, { "accept-encoding": accepted });
+      assert.ok(rawPayload.length < 15_000);
+      assert.equal(String(decompress(rawPayload)), plain.body);
+    }
   });
 });
 

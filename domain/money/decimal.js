@@ -25,7 +25,7 @@ export function stepsToText(steps, places) {
   return places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
 }
 
-export function roundToText(value, places) {
+function roundToText(value, places) {
   return stepsToText(countSteps(value, places), places);
 }
 

@@ -26,7 +26,7 @@ export const CONSUMPTION_UNITS = {
   MI_KWH: { label: "mi/kWh", distance: "mi", energy: "KWH", per100: false },
 };
 
-export function lookUpUnit(table, unit) {
+function lookUpUnit(table, unit) {
   if (!Object.keys(table).includes(unit)) throw new InputError(`${unit} is not a known unit.`);
   return table[unit];
 }

@@ -9,7 +9,7 @@ export function waypointRole(index, count) {
 }
 
 /** The first row that still needs a place, or -1. An empty stop is passed over. */
-export function firstUnplaced(waypoints) {
+function firstUnplaced(waypoints) {
   const isEnd = (index) => index === 0 || index === waypoints.length - 1;
   return waypoints.findIndex(
     ({ text, place }, index) => !place && (isEnd(index) || !isBlank(text)),

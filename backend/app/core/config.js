@@ -40,7 +40,7 @@ const settingsSchema = z.object({
 });
 
 /** The process environment, with the project's `.env` file filling what it leaves unset. */
-export function readEnvironment() {
+function readEnvironment() {
   const file = path.join(PROJECT_ROOT, ".env");
   if (existsSync(file)) process.loadEnvFile(file);
   return process.env;

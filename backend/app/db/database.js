@@ -67,12 +67,15 @@ export async function openDatabase(config) {
  * Makes `(db, key) => row` for a query so frequent that Knex's building and preparing it each time
  * would cost more than running it.
  */
-export function preparedLookup(sql) {
+export function preparedLookup(name, sql) {
   const statements = new WeakMap();
   return async function lookUp(db, key) {
-    if (!isSqlite(db)) return (await db.raw(sql, [key])).rows[0];
     const connection = await db.client.acquireConnection();
     try {
+      if (!isSqlite(db)) {
+        const text = db.client.positionBindings(sql);
+        return (await connection.query({ name, text, values: [key] })).rows[0];
+      }
       if (!statements.has(connection)) statements.set(connection, connection.prepare(sql));
       return statements.get(connection).get(key);
     } finally {

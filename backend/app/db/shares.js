@@ -21,7 +21,7 @@ function fromRow(row) {
 const asJsonColumns = (content) =>
   Object.fromEntries(Object.entries(content).map(([key, value]) => [key, JSON.stringify(value)]));
 
-const findRow = preparedLookup(`select ${READ.join(", ")} from shares where id = ?`);
+const findRow = preparedLookup("find-share", `select ${READ.join(", ")} from shares where id = ?`);
 
 export const findShare = async (db, id) => fromRow(await findRow(db, id));
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const errorSchema = z.object({
+const errorSchema = z.object({
   error: z.looseObject({ code: z.string(), message: z.string() }),
 });
 

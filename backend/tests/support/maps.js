@@ -15,8 +15,7 @@ const REAL_MAPS = ["andorra", "liechtenstein", "malta", "rhine-neckar"];
 /** The `skip` option for tests that need the real maps. */
 export const withoutRealData = !process.env.REAL_DATA_DIR && "REAL_DATA_DIR is not set";
 
-export const realMapFile = (name) =>
-  path.resolve(process.env.REAL_DATA_DIR, "maps", `${name}.osm.pbf`);
+const realMapFile = (name) => path.resolve(process.env.REAL_DATA_DIR, "maps", `${name}.osm.pbf`);
 
 const remove = (folder) => fs.rmSync(folder, { recursive: true, force: true });
 const temporaryFolders = [];

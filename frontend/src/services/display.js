@@ -1,5 +1,5 @@
 // How figures are written. Nothing here computes an amount.
-import { CONSUMPTION_UNITS, ENERGY_UNITS, fixDistance, minorDigits } from "@tripcost/domain";
+import { CONSUMPTION_UNITS, fixDistance, minorDigits } from "@tripcost/domain";
 
 import { fromDay } from "./calendarDay";
 import { deviceLocale } from "./locale";
@@ -52,9 +52,6 @@ export const showKm = (kilometres, unit) => showDistance(fixDistance(kilometres,
 
 export const showConsumption = ({ value, unit }) =>
   `${showNumber(value)} ${CONSUMPTION_UNITS[unit].label}`;
-
-export const showPrice = ({ value, unit }, currency) =>
-  `${showMoney(value, currency)} per ${ENERGY_UNITS[unit].name}`;
 
 export function showDuration(minutes) {
   const whole = Math.round(minutes);

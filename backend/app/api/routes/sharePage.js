@@ -1,11 +1,10 @@
-import { gzipSync } from "node:zlib";
-
 import fastifyFormbody from "@fastify/formbody";
 
 import { pageClaimSchema, pageQuerySchema } from "../../schemas/shares.js";
 import { claimPaid, readLink } from "../../services/shares/links.js";
 import { claimedLine, standingOf } from "../../services/shares/payments.js";
 import { CONTENT_POLICY, confirmPage, problemPage, resultPage } from "../../templates/pages.js";
+import { sendCompressed } from "../compression.js";
 import { refuseUnknownPath, toApiError } from "../errorHandler.js";
 
 const PAGE_HEADERS = {
@@ -13,18 +12,10 @@ const PAGE_HEADERS = {
   "content-security-policy": CONTENT_POLICY,
   "cache-control": "no-store",
   "x-robots-tag": "noindex, nofollow",
-  vary: "Accept-Encoding",
 };
-const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
-// Sized for a page of a few kilobytes: the default buffers take longer to clear than to use.
-const FAST_GZIP = { level: 1, windowBits: 12, memLevel: 6, chunkSize: 4000 };
 const OUTDATED_CLAIM_CODES = ["outdated", "unknown_participant", "nothing_to_pay"];
 
-function sendPage(reply, html) {
-  reply.headers(PAGE_HEADERS);
-  if (!ACCEPTS_GZIP.test(reply.request.headers["accept-encoding"])) return reply.send(html);
-  return reply.header("content-encoding", "gzip").send(gzipSync(html, FAST_GZIP));
-}
+const sendPage = (reply, html) => sendCompressed(reply.headers(PAGE_HEADERS), html);
 
 /** The page that participants open. Only its POST changes anything. */
 export default async function sharePageRoutes(server, { config, db }) {

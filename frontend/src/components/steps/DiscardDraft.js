@@ -1,33 +1,19 @@
-import { useState } from "react";
-
 import { useAction } from "../../hooks/useAction";
 import { discardDraft } from "../../store/draftsSlice";
-import Button from "../ui/Button";
-import ConfirmDialog from "../ui/ConfirmDialog";
+import ConfirmButton from "../ui/ConfirmButton";
 
-export default function DiscardDraft({ draft, ...button }) {
-  const [isAsking, setIsAsking] = useState(false);
-  const discarding = useAction(discardDraft);
+const NEW_TRIP = { label: "Discard this trip", message: "What you entered will be lost." };
+const CHANGES = { label: "Discard changes", message: "The trip stays as it was saved." };
+
+export default function DiscardDraft({ draft, style }) {
+  const { label, message } = draft.isEdit ? CHANGES : NEW_TRIP;
   return (
-    <>
-      <Button
-        variant="link"
-        label={draft.isEdit ? "Discard changes" : "Discard this trip"}
-        onPress={() => setIsAsking(true)}
-        {...button}
-      />
-      {isAsking && (
-        <ConfirmDialog
-          title={draft.isEdit ? "Discard your changes?" : "Discard this trip?"}
-          message={
-            draft.isEdit ? "The trip stays as it was saved." : "What you entered will be lost."
-          }
-          confirmLabel="Discard"
-          error={discarding.error}
-          onConfirm={() => discarding.mutate(draft.id)}
-          onCancel={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="link"
+      label={label}
+      question={{ title: `${label}?`, message, confirmLabel: "Discard" }}
+      action={useAction(() => discardDraft(draft.id))}
+      style={style}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { catalogueName } from "@tripcost/domain";
 
 import { ENERGY_LABELS } from "../../services/display";
 import Notice from "../ui/Notice";
-import { showOrigin } from "./catalogueText";
+import { showOrigin } from "./catalogueOrigin";
 
 /** Which entry filled in the figure, and how far to trust it. */
 export default function CatalogueNote({ entry, children }) {

@@ -19,7 +19,7 @@ import Notice from "../ui/Notice";
 import OptionRow from "../ui/OptionRow";
 import TextField from "../ui/TextField";
 import Waiting from "../ui/Waiting";
-import { showOrigin } from "./catalogueText";
+import { showOrigin } from "./catalogueOrigin";
 
 const PAGE = 6;
 

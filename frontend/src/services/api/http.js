@@ -6,15 +6,10 @@ const TIMEOUT_MS = 10_000;
 export const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? "").replace(/\/+$/, "");
 
 /** A call that failed. `code` is the backend's, or "offline", "timeout" or "no_backend". */
-export class BackendError extends Error {
+class BackendError extends Error {
   constructor({ code, message, waypoint }, status) {
     super(message);
     Object.assign(this, { name: "BackendError", code, status, waypoint });
-  }
-
-  /** Whether the same call could work a moment later. */
-  get isPassing() {
-    return !this.status || this.status === 429 || this.status >= 500;
   }
 }
 

@@ -5,7 +5,7 @@ const FORMAT_VERSION = 1;
 const SET_ASIDE = "set-aside:";
 
 /** A write that did not happen. The message is written for the user. */
-export class StorageError extends Error {
+class StorageError extends Error {
   constructor(cause) {
     super(
       /quota|full|space/i.test(`${cause.name} ${cause.message}`)

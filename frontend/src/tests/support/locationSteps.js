@@ -21,7 +21,7 @@ export async function killApp() {
   phone.task = task;
 }
 
-export async function launchAsPro() {
+async function launchAsPro() {
   await writeEntitlement(verifiedNow({ isPro: true }));
   await renderApp();
 }
