@@ -47,9 +47,10 @@ export function checkedUnitPrice(price, currency) {
   const cap = baseEnergyPer(price.unit).mul(priceCap(currency));
   if (typed.gt(cap)) {
     const rule = `Price can be at most ${highest(cap, 2)} ${currency} per ${ENERGY_UNITS[price.unit].name}.`;
-    // Pumps and tariffs are often shown in pence or cents.
+    // Pumps and tariffs are often shown in pence or cents. For fuel, 18 is more likely a lost point.
     const inWholeUnits = typed.div(100);
-    const looksLikeCents = minorDigits(currency) > 0 && inWholeUnits.lte(cap);
+    const isLikely = ENERGY_UNITS[price.unit].electric || inWholeUnits.gte(cap.div(20));
+    const looksLikeCents = minorDigits(currency) > 0 && isLikely && inWholeUnits.lte(cap);
     throw new InputError(
       looksLikeCents ? `${rule} Did you mean ${roundShort(inWholeUnits, 6)}?` : rule,
     );

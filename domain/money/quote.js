@@ -12,7 +12,7 @@ import {
   checkedPer100Km,
   checkedUnitPrice,
 } from "./quantities.js";
-import { findPayers, hasPartialRide, readRide, roundShares, shareRoad } from "./split.js";
+import { findPayers, readRide, roundShares, shareRoad } from "./split.js";
 import { ENERGY_UNITS, isElectricConsumption } from "./units.js";
 
 function energyCostUnits({ currency, distance, consumption, price, energyUsed }) {
@@ -28,23 +28,20 @@ function energyCostUnits({ currency, distance, consumption, price, energyUsed })
   return countSteps(used.mul(unitPrice), digits);
 }
 
-function extrasCostUnits({ extras = [], currency }) {
+function extrasCostUnits(extras, currency) {
   if (extras.length > LIMITS.extras) {
     throw new InputError(`A trip can have at most ${LIMITS.extras} extras.`);
   }
-  return extras.reduce((sum, { amount, included }) => {
+  return extras.reduce((sum, { amount, included = true }) => {
     const units = checkedExtra(amount, currency);
     return included ? sum + units : sum;
   }, 0n);
 }
 
 function roadParts(trip, payers) {
-  if (!trip.participants.some(hasPartialRide)) {
-    return { parts: payers.map(() => new Fraction(1, payers.length)), emptyPart: ZERO };
-  }
-
   const lengthKm =
     trip.trackedKm == null ? checkedKm(trip.distance) : exact(trip.trackedKm, "Tracked distance");
+  if (lengthKm.lt(0)) throw new InputError("Tracked distance cannot be negative.");
   const rides = new Map(trip.participants.map((person) => [person, readRide(person, lengthKm)]));
   if (lengthKm.n > 0n)
     return shareRoad(
@@ -66,7 +63,10 @@ export function priceTrip(trip) {
   const energy = energyCostUnits(trip);
   return {
     energy: fromMinorUnits(energy, trip.currency),
-    total: fromMinorUnits(energy + extrasCostUnits(trip), trip.currency),
+    total: fromMinorUnits(
+      energy + extrasCostUnits(trip.extras ?? [], trip.currency),
+      trip.currency,
+    ),
   };
 }
 
@@ -76,7 +76,7 @@ export function priceTrip(trip) {
  */
 export function explainTrip(trip) {
   const energy = energyCostUnits(trip);
-  const extras = extrasCostUnits(trip);
+  const extras = extrasCostUnits(trip.extras ?? [], trip.currency);
   const payers = findPayers(trip.participants, trip.splitMode);
   const { parts, emptyPart } = roadParts(trip, payers);
 

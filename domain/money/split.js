@@ -24,8 +24,6 @@ export function findPayers(participants, splitMode) {
   return payers;
 }
 
-export const hasPartialRide = (person) => person.pickupKm != null || person.dropoffKm != null;
-
 export function readRide({ pickupKm, dropoffKm }, lengthKm) {
   const from = pickupKm == null ? ZERO : exact(pickupKm, "A pickup");
   const to = dropoffKm == null ? lengthKm : exact(dropoffKm, "A drop-off");

@@ -70,7 +70,7 @@ describe("a draft", () => {
     const odometer = { start: "45,200", end: "45 310" };
     for (const changes of [
       { roundTrip: true },
-      { ...TRACKED, odometer, energyUsed: { fuel: "7,35", electric: "" } },
+      { ...TRACKED, odometer, energyUsed: { fuel: { text: "7,35", unit: "GAL_US" } } },
     ]) {
       const trip = tripSchema.parse(tripWith(changes));
       const inOtherUnits = contextWith({
@@ -129,6 +129,24 @@ describe("a draft", () => {
     assert.match(distance("").error.message, /missing/);
   });
 
+  test("takes a typed pickup or drop-off over the recorded one, within the drive", () => {
+    const read = (typedRide) =>
+      readDraft(
+        draftWith({
+          ...TRACKED,
+          extras: [],
+          participants: [
+            person("Ana"),
+            { ...person("Ben"), pickupKm: "0.000", dropoffKm: "0.000", typedRide },
+          ],
+        }),
+      );
+    assert.deepEqual(read().quote.shares, ["10.80", "0.00"]);
+    assert.deepEqual(read({ pickup: "50,02", dropoff: "" }).quote.shares, ["8.10", "2.70"]);
+    assert.match(read({ pickup: "50" }).people[1].error.message, /before the pickup/);
+    assert.match(read({ dropoff: "101" }).people[1].error.message, /at most 100 km/);
+  });
+
   test("is titled by towns alone", () => {
     const title = (towns, more) => tripWith({ waypoints: towns.map(stop), ...more }).title;
     assert.equal(title(["Vaduz", "Schaan"]), "Vaduz to Schaan");
@@ -154,6 +172,18 @@ describe("a draft", () => {
     assert.deepEqual([prices.petrol.text, prices.lpg.text, prices.electric.text], ["1,80", "", ""]);
     const inKronor = contextWith({ pastTrips, settings: { ...settings, currency: "SEK" } });
     assert.equal(newDraft("planned", inKronor).prices.petrol.text, "");
+  });
+
+  test("starts petrol and diesel, but not LPG, at the default fuel price", () => {
+    const defaultFuelPrice = { value: "1.85", unit: "L" };
+    const { prices } = newDraft(
+      "planned",
+      contextWith({ settings: { ...settings, defaultFuelPrice } }),
+    );
+    assert.deepEqual(
+      [prices.petrol.text, prices.diesel.text, prices.lpg.text],
+      ["1.85", "1.85", ""],
+    );
   });
 
   test("starts with the saved vehicle used last, as it is now", () => {
@@ -196,6 +226,16 @@ describe("paid marks", () => {
     assert.equal(benIn(paid), "paid 0.00");
     assert.equal(benIn(tripWith({ splitMode: "passengers" }, paid)), "short 5.27");
     assert.equal(benIn(tripWith({ extras: [] }, paid)), "over 3.33");
+  });
+
+  test("go back to a part payment when a tick is taken off", () => {
+    const short = tripWith({ splitMode: "passengers" }, paid);
+    assert.equal(benIn(togglePaid(togglePaid(short, "Ben", 2000), "Ben", 3000)), "short 5.27");
+  });
+
+  test("stay with someone who is removed and added again", () => {
+    const participants = [person("Ana", true), { ...person("ben"), id: "new" }, person("Cleo")];
+    assert.equal(benIn(tripWith({ participants }, paid)), "paid 0.00");
   });
 
   test("leave a line of zero out of the count", () => {

@@ -43,7 +43,7 @@ describe("refusals", () => {
   const person = base.participants[1];
   const refusals = [
     [{ price: { value: "0", unit: "L" } }, /more than 0/],
-    [{ price: { value: "10.001", unit: "L" } }, /at most 10 EUR per litre/],
+    [{ price: { value: "10.001", unit: "L" } }, /at most 10 EUR per litre\.$/],
     [{ currency: "GBP", price: { value: "142.9", unit: "L" } }, /Did you mean 1\.429\?/],
     [{ currency: "USD", price: { value: "38", unit: "GAL_US" } }, /37\.85 USD per US gallon/],
     [{ price: { value: "0.3", unit: "KWH" } }, /cannot be mixed/],

@@ -111,6 +111,7 @@ describe("measuring a track", () => {
     const drive = during(0, 100, cruising);
     assert.equal(metres(drive.flatMap((fix) => [fix, fix])), 2000);
     assert.equal(metres(drive.slice(0, 50), drive[10], drive.slice(50)), 2000);
+    assert.equal(metres(drive.slice(0, 90), drive.slice(20)), 2000);
     const setBack = during(101, 200, cruising).map((fix) => ({ ...fix, t: fix.t - 3_600_000 }));
     assert.equal(metres(drive, setBack), 3980);
   });

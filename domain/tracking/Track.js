@@ -5,6 +5,8 @@ const TOP_SPEED_KMH = 250;
 const STANDING_RADIUS_M = 15;
 const GAP_MS = 20_000;
 const STRAY_LIMIT_MS = 30_000;
+// Fixes older than the last one are a batch delivered late or twice, or else a clock set back.
+const REPLAY_LIMIT_MS = 600_000;
 const MS_PER_HOUR = 3_600_000;
 
 /** Receivers with no position report (0, 0), or on iOS a negative accuracy. */
@@ -54,6 +56,9 @@ export class Track {
   add(fix) {
     if (!isUsableFix(fix)) return [];
     if (!this.#seen || fix.segment !== this.#seen.segment) return this.#anchorAt(fix);
+
+    const lateMs = this.#seen.t - fix.t;
+    if (this.#hasMoved && lateMs > 0 && lateMs < REPLAY_LIMIT_MS) return [];
 
     const speed = speedKmh(this.#seen, fix);
     const straySpeed = this.#speedFromStray(fix);

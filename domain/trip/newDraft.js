@@ -28,7 +28,8 @@ function startingPrices(settings, currency, lastTrip) {
   const startingPrice = (energyType) => {
     const electric = energyType === "electric";
     const preset = electric ? settings.defaultKwhPrice : settings.defaultFuelPrice;
-    if (preset && settings.currency === currency) return toEntry(preset);
+    // LPG costs about half of what petrol and diesel do, so their default would be far out.
+    if (preset && energyType !== "lpg" && settings.currency === currency) return toEntry(preset);
     if (lastTrip?.currency === currency && lastTrip.vehicle.energyType === energyType) {
       return toEntry(lastTrip.price);
     }
@@ -70,7 +71,10 @@ export function newDraft(kind, context) {
     odometer: { start: "", end: "" },
     vehicle: startingVehicle(context),
     prices: startingPrices(settings, settings.currency, lastTrip),
-    energyUsed: { fuel: "", electric: "" },
+    energyUsed: {
+      fuel: { text: "", unit: settings.fuelPriceUnit },
+      electric: { text: "", unit: "KWH" },
+    },
     extras: [],
     splitMode: lastTrip?.splitMode ?? "equal",
     participants: lastTrip
@@ -101,7 +105,10 @@ export function draftToEdit(trip, context) {
     odometer: trip.odometer ?? blank.odometer,
     vehicle: { ...restored, saved: restored.saved ?? blank.vehicle.saved },
     prices: { ...startingPrices(settings, trip.currency), [energyType]: toEntry(trip.price) },
-    energyUsed: { ...blank.energyUsed, [energyFamily(energyType)]: trip.energyUsed?.typed ?? "" },
+    energyUsed: {
+      ...blank.energyUsed,
+      ...(trip.energyUsed && { [energyFamily(energyType)]: toEntry(trip.energyUsed) }),
+    },
     extras: trip.extras.map(({ amount, ...extra }) => extra),
     splitMode: trip.splitMode,
     participants: trip.participants,

@@ -24,14 +24,18 @@ export function paidCount(trip) {
   };
 }
 
-/** Marks a line as settled at its current amount, or takes the mark off a settled one. */
+/** Marks a line as settled at its current amount, or puts a settled one back as it was. */
 export function togglePaid(trip, personId, now) {
   const { share, status } = tripLines(trip).find(({ person }) => person.id === personId);
-  const amount = status === "paid" || isZeroAmount(share) ? null : share;
+  const { amount: paid, before } = trip.marks[personId] ?? {};
+  const mark =
+    status === "paid"
+      ? { amount: before && before !== share ? before : null }
+      : { amount: isZeroAmount(share) ? null : share, ...(paid && { before: paid }) };
   return {
     ...trip,
     revision: trip.revision + 1,
-    marks: { ...trip.marks, [personId]: { amount, at: now } },
+    marks: { ...trip.marks, [personId]: { ...mark, at: now } },
   };
 }
 

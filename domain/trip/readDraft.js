@@ -3,9 +3,10 @@ import { LIMITS } from "../limits.js";
 import { readEnergyUsed, readExtraAmount, readPrice } from "../money/fields.js";
 import { explainTrip, priceTrip } from "../money/quote.js";
 import { findPayers } from "../money/split.js";
-import { isBlank, readText, tidyText } from "./text.js";
+import { isBlank, isSameName, nameKey, readText } from "./text.js";
 import { defaultTitle } from "./title.js";
 import { readTripDistance, trackPosition } from "./tripDistance.js";
+import { readTypedRide } from "./typedRide.js";
 import { chosenEnergyType, energyFamily, readVehicleChoice } from "./vehicleChoice.js";
 
 const hasNoError = (readings) => readings.every(({ error }) => !error);
@@ -22,33 +23,40 @@ function readExtra(extra, currency) {
   return { label, amount, value, error };
 }
 
-const nameKey = (name) => tidyText(name).normalize("NFKC").toLowerCase().replace(/ /g, "");
-
 /** One reading for each row. An empty row is passed over, unless it is the driver's. */
-function readPeople(participants) {
-  const keys = participants.map(({ name }) => nameKey(name));
-  return participants.map((person, index) =>
-    attempt(() => {
-      if (isBlank(person.name) && !person.isDriver) return null;
-      const name = readText(person.name, { name: "Name", longest: LIMITS.personName });
-      if (keys.indexOf(keys[index]) < index) {
+function readPeople(draft) {
+  const keys = draft.participants.map(({ name }) => nameKey(name));
+  return draft.participants.map(({ typedRide, ...person }, index) => {
+    const isCounted = person.isDriver || !isBlank(person.name);
+    const name = attempt(() => {
+      if (isCounted && keys[index] !== "" && keys.indexOf(keys[index]) < index) {
         throw new InputError("Name is already in the list. Add an initial to tell them apart.");
       }
-      return { ...person, name };
-    }),
-  );
+      return readText(person.name, {
+        name: "Name",
+        longest: LIMITS.personName,
+        optional: !isCounted,
+      });
+    });
+    const { pickup, dropoff } = readTypedRide({ ...person, typedRide }, draft);
+    const rideError = pickup.error ?? dropoff.error;
+    // While a field is not valid, the live shares go by the row as it was.
+    const ride = !rideError && { pickupKm: pickup.value, dropoffKm: dropoff.value };
+    const value = isCounted ? { ...person, name: name.value ?? person.name, ...ride } : null;
+    return { name, pickup, dropoff, value, error: name.error ?? rideError };
+  });
 }
 
 function readCosts(draft) {
   const energyType = chosenEnergyType(draft.vehicle);
   const { text, unit } = draft.prices[energyType];
-  const usedText = draft.kind === "tracked" ? draft.energyUsed[energyFamily(energyType)] : "";
+  const used = draft.energyUsed[energyFamily(energyType)];
   return {
     energyType,
     distance: attempt(() => readTripDistance(draft)),
     vehicle: attempt(() => readVehicleChoice(draft.vehicle)),
     price: attempt(() => readPrice(text, unit, draft.currency)),
-    energyUsed: attempt(() => (isBlank(usedText) ? null : readEnergyUsed(usedText, unit))),
+    energyUsed: attempt(() => (isBlank(used.text) ? null : readEnergyUsed(used.text, used.unit))),
     extras: draft.extras.map((extra) => readExtra(extra, draft.currency)),
   };
 }
@@ -73,8 +81,8 @@ function quoteInput(draft, { distance, vehicle, price, energyUsed, extras }) {
  */
 export function readDraft(draft) {
   const costs = readCosts(draft);
-  const people = readPeople(draft.participants);
-  const counted = draft.participants.filter((_, index) => people[index].value !== null);
+  const people = readPeople(draft);
+  const counted = valuesOf(people);
   const payers = attempt(() => findPayers(counted, draft.splitMode));
   const title = attempt(() =>
     readText(draft.title, { name: "Title", longest: LIMITS.title, optional: true }),
@@ -97,12 +105,23 @@ export function readDraft(draft) {
   };
 }
 
+/** Someone who was removed and added again is the same person, and keeps their paid mark. */
+function withEarlierIds(people, earlier) {
+  const isIn = (list, { id }) => list.some((other) => other.id === id);
+  return people.map((person) => {
+    const same = earlier.find(
+      (other) => isSameName(other.name, person.name) && !isIn(people, other),
+    );
+    return same && !isIn(earlier, person) ? { ...person, id: same.id } : person;
+  });
+}
+
 /** The trip to store. An edit keeps the `previous` version's paid marks and link. */
 export function tripFromDraft(draft, { previous, now }) {
   const reading = readDraft(draft);
   if (!reading.isComplete) throw new InputError("Some of the trip's fields are not valid yet.");
   const { distance, source } = reading.distance.value;
-  const participants = valuesOf(reading.people);
+  const participants = withEarlierIds(reading.counted, previous?.participants ?? []);
   const isEnd = (index) => index === 0 || index === draft.waypoints.length - 1;
   const stillListed = ([personId]) => participants.some(({ id }) => id === personId);
   return {

@@ -2,10 +2,12 @@ import { decodeLine, encodeLine, simplifyLine } from "../geo/line.js";
 
 const STORED_LINE_POINTS = 300;
 
-/** Gives the draft a copy of the option whose line is small enough to store. */
+/** Puts the option in place of any typed distance, with its line made small enough to store. */
 export function chooseRoute(draft, { polyline, distanceKm, durationMin, ferryKm, hasToll, legs }) {
   const line = encodeLine(simplifyLine(decodeLine(polyline), STORED_LINE_POINTS));
   draft.route = { polyline: line, distanceKm, durationMin, ferryKm, hasToll, legs };
+  draft.isManual = false;
+  draft.manualDistance.text = "";
 }
 
 export const isSameRoute = (first, second) =>

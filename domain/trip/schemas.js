@@ -131,7 +131,10 @@ export const tripSchema = journey
       tookLeftover: z.array(z.boolean()),
       emptyDistance: decimal.nullable(),
     }),
-    marks: z.record(z.string(), z.object({ amount: decimal.nullable(), at: z.number() })),
+    marks: z.record(
+      z.string(),
+      z.object({ amount: decimal.nullable(), at: z.number(), before: decimal.optional() }),
+    ),
     share: z
       .object({
         id: z.string(),
@@ -144,9 +147,10 @@ export const tripSchema = journey
   })
   .refine(({ quote, participants }) => quote.shares.length === participants.length)
   .refine(({ quote, marks, currency: code }) =>
-    [...quote.shares, ...Object.values(marks).map(({ amount }) => amount ?? "0")].every(
-      (amount) => !attempt(() => padAmount(amount, code)).error,
-    ),
+    [
+      ...quote.shares,
+      ...Object.values(marks).flatMap(({ amount, before }) => [amount ?? "0", before ?? "0"]),
+    ].every((amount) => !attempt(() => padAmount(amount, code)).error),
   );
 
 export const draftSchema = journey.extend({
@@ -168,6 +172,11 @@ export const draftSchema = journey.extend({
     }),
   }),
   prices: z.record(energyType, entry(ENERGY_UNITS)),
-  energyUsed: z.object({ fuel: z.string(), electric: z.string() }),
+  energyUsed: z.object({ fuel: entry(ENERGY_UNITS), electric: entry(ENERGY_UNITS) }),
+  participants: z.array(
+    participant.extend({
+      typedRide: z.object({ pickup: z.string(), dropoff: z.string() }).partial().optional(),
+    }),
+  ),
   extras: z.array(extra),
 });

@@ -8,6 +8,10 @@ export const tidyText = (text) => text.replace(GAPS, " ").trim();
 
 export const isBlank = (text) => tidyText(text) === "";
 
+export const nameKey = (name) => tidyText(name).normalize("NFKC").toLowerCase().replace(/ /g, "");
+
+export const isSameName = (first, second) => nameKey(first) === nameKey(second);
+
 export function readText(text, { name, longest, optional = false }) {
   const tidy = tidyText(text);
   if (tidy === "" && !optional) throw new InputError(`${name} is missing.`);

@@ -1,6 +1,7 @@
 // A trip's vehicle is one of three choices. Each keeps its own input while another is in use.
 import { InputError } from "../InputError.js";
 import { readConsumption } from "../money/fields.js";
+import { LIMITS } from "../limits.js";
 import { exact, roundShort } from "../money/decimal.js";
 import { convertConsumption } from "../money/units.js";
 
@@ -10,7 +11,18 @@ export const energyFamily = (energyType) => (energyType === "electric" ? "electr
 export const preferredConsumptionUnit = (energyType, settings) =>
   energyType === "electric" ? settings.electricUnit : settings.fuelUnit;
 
-export const catalogueName = ({ make, model }) => `${make} ${model}`;
+/** "DS 7" and "MG4" already name their makes. */
+export const catalogueName = ({ make, model }) =>
+  model.startsWith(make) ? model : `${make} ${model}`;
+
+/** The entry's name, shortened by whole words to fit a saved vehicle. */
+export function vehicleNameOf(entry) {
+  const words = catalogueName(entry)
+    .replace(/ \(.*\)$/, "")
+    .split(" ");
+  while (words.join(" ").length > LIMITS.vehicleName) words.pop();
+  return words.join(" ");
+}
 
 export function catalogueConsumption({ consumption, energyType }, unit) {
   const listed = {

@@ -1,4 +1,11 @@
-import { LIMITS, MAX_WAYPOINTS, applyOrder, emptyWaypoint, waypointRole } from "@tripcost/domain";
+import {
+  LIMITS,
+  MAX_WAYPOINTS,
+  applyOrder,
+  emptyWaypoint,
+  routeKey,
+  waypointRole,
+} from "@tripcost/domain";
 import { useState } from "react";
 
 import { newId } from "../services/ids";
@@ -6,7 +13,8 @@ import { newId } from "../services/ids";
 const TOO_MANY = `A trip can have at most ${LIMITS.stops} stops. Remove one to add another.`;
 
 /** Every way to rearrange the waypoints. `status` says what happened last, and each can be undone. */
-export function useArrangement({ draft: { waypoints }, edit }) {
+export function useArrangement({ draft, edit }) {
+  const { waypoints } = draft;
   const [earlier, setEarlier] = useState([]);
   const [status, setStatus] = useState(null);
   const nameAt = (index) => waypoints[index].text || waypointRole(index, waypoints.length);
@@ -21,7 +29,7 @@ export function useArrangement({ draft: { waypoints }, edit }) {
   }
 
   function arrange(rows, message) {
-    setEarlier([...earlier, waypoints]);
+    setEarlier([...earlier, draft]);
     apply(rows, message);
   }
 
@@ -50,7 +58,9 @@ export function useArrangement({ draft: { waypoints }, edit }) {
       // Only the arrangement goes back: what has been typed into a row since then stays.
       const asItIsNow = (row) => waypoints.find(({ id }) => id === row.id) ?? row;
       setEarlier(earlier.slice(0, -1));
-      apply(earlier[earlier.length - 1].map(asItIsNow), "Undid the last change.");
+      const before = earlier[earlier.length - 1];
+      apply(before.waypoints.map(asItIsNow), "Undid the last change.");
+      edit((next) => routeKey(next) === routeKey(before) && (next.route = before.route));
     },
   };
 }

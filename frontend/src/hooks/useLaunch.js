@@ -3,7 +3,8 @@ import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { watchConnection } from "../services/api/connection";
-import { loadDevice, selectLaunch } from "../store/launchSlice";
+import { watchOtherTabs } from "../services/storage/otherTabs";
+import { loadDevice, reloadRecord, selectLaunch } from "../store/launchSlice";
 import { loadFonts } from "../theme/fonts";
 
 preventAutoHideAsync();
@@ -20,6 +21,7 @@ export function useLaunch() {
     // If they fail to load, the system's fonts stand in.
     const settle = () => setAreFontsSettled(true);
     loadFonts().then(settle, settle);
+    return watchOtherTabs((name, id) => dispatch(reloadRecord(name, id)));
   }, [dispatch]);
 
   useEffect(() => {

@@ -19,14 +19,11 @@ export function useRouteOptions({ draft, edit }) {
 
   const fastest = query.data?.[0];
   const needsRoute = !draft.route;
+  const isTyped = draft.isManual && !isBlank(draft.manualDistance.text);
   useEffect(() => {
-    if (!fastest || !needsRoute) return;
-    edit((next) => {
-      if (routeKey(next) !== key) return;
-      chooseRoute(next, fastest);
-      next.isManual &&= !isBlank(next.manualDistance.text);
-    });
-  }, [fastest, needsRoute, key, edit]);
+    if (!fastest || !needsRoute || isTyped) return;
+    edit((next) => routeKey(next) === key && chooseRoute(next, fastest));
+  }, [fastest, needsRoute, isTyped, key, edit]);
 
   // A saved trip keeps its route even when the map has changed or cannot be reached.
   const found = query.data ?? [];
@@ -36,10 +33,6 @@ export function useRouteOptions({ draft, edit }) {
     isLoading: query.isFetching && needsRoute,
     error: needsRoute && !query.isFetching ? query.error : null,
     retry: () => query.refetch(),
-    choose: (option) =>
-      edit((next) => {
-        chooseRoute(next, option);
-        next.isManual = false;
-      }),
+    choose: (option) => edit((next) => chooseRoute(next, option)),
   };
 }

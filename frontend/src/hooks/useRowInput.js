@@ -7,6 +7,7 @@ const SETTLE_MS = 150;
 function useOnceSettled(isDue, input, act) {
   useEffect(() => {
     if (!isDue) return undefined;
+    if (Platform.OS === "web") return void act(input.current);
     const timer = setTimeout(() => input.current && act(input.current), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [isDue, input, act]);
@@ -15,12 +16,11 @@ function useOnceSettled(isDue, input, act) {
 const focus = (input) => input.focus();
 const showStart = (input) => input.setSelection(0, 0);
 
-/** Props for a waypoint's input: a new row takes the focus, and a chosen place shows its start. */
-export function useRowInput({ isNew, hasPlace }) {
-  const ref = useRef(null);
-  const isWeb = Platform.OS === "web";
-  // Focused before it is in place, the field would be left under a phone's keyboard.
-  useOnceSettled(isNew && !isWeb, ref, focus);
-  useOnceSettled(hasPlace && Platform.OS === "android", ref, showStart);
-  return [ref, { autoFocus: isNew && isWeb, selectTextOnFocus: hasPlace }];
+/** The ref for a waypoint's input. It takes the focus when asked, and shows a place's start. */
+export function useRowInput({ wantsFocus, hasPlace }) {
+  const input = useRef(null);
+  // Focused before it is in place, a new row would be left under a phone's keyboard.
+  useOnceSettled(wantsFocus, input, focus);
+  useOnceSettled(hasPlace && Platform.OS === "android", input, showStart);
+  return input;
 }

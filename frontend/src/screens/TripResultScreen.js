@@ -1,3 +1,4 @@
+import { linkState } from "@tripcost/domain";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -10,6 +11,8 @@ import LinkCard from "../components/result/LinkCard";
 import ResultHero from "../components/result/ResultHero";
 import RouteCard from "../components/result/RouteCard";
 import SharesCard from "../components/result/SharesCard";
+import UpdateLink from "../components/result/UpdateLink";
+import UnfinishedTrips from "../components/steps/UnfinishedTrips";
 import { stepsOf } from "../components/steps/steps";
 import AppText from "../components/ui/AppText";
 import ConfirmDialog from "../components/ui/ConfirmDialog";
@@ -24,6 +27,7 @@ export default function TripResultScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const trip = useSelector((state) => selectTrip(state, route.params.tripId));
   const isHistoryLoaded = useSelector(selectAreTripsLoaded);
+  const [openedAt] = useState(Date.now);
   const [isAsking, setIsAsking] = useState(false);
   const removing = useAction(removeTrip, { onSuccess: () => navigation.popTo("Tabs") });
 
@@ -38,6 +42,7 @@ export default function TripResultScreen({ navigation, route }) {
     );
   }
 
+  const link = linkState(trip, openedAt);
   const hero = (
     <ResultHero
       trip={trip}
@@ -50,13 +55,14 @@ export default function TripResultScreen({ navigation, route }) {
     />
   );
   return (
-    <Screen header={hero}>
+    <Screen header={hero} footer={link === "outdated" && <UpdateLink tripId={trip.id} />}>
+      <UnfinishedTrips isWanted={({ id }) => id === trip.id} />
       <SharesCard trip={trip} />
       <AppText variant="small" tone="secondary" style={styles.disclaimer}>
         Prices, routes and costs are estimates. Check them before you settle up. The app moves no
         money.
       </AppText>
-      <LinkCard trip={trip} />
+      <LinkCard trip={trip} state={link} />
       <BreakdownCard trip={trip} />
       <RouteCard trip={trip} />
       {trip.route && <MapCredit />}

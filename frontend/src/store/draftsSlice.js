@@ -43,6 +43,11 @@ export const loadDrafts = () => async (dispatch) => {
   for (const draft of await storedDrafts.readAll()) dispatch(slice.actions.put(draft));
 };
 
+export const reloadDraft = (id) => async (dispatch) => {
+  const draft = await storedDrafts.read(id);
+  dispatch(draft ? slice.actions.put(draft) : slice.actions.removed(id));
+};
+
 /** Makes a draft and returns its id. It is stored from its first change on. */
 const open = (make) => (dispatch, getState) => {
   const state = getState();

@@ -65,12 +65,14 @@ export const loadDrive = () => async (dispatch, getState) => {
 /** Starts a drive on that draft, or resumes it. Location must be allowed already. */
 export const recordDrive = (draftId) => (dispatch) =>
   inTurn(async () => {
+    // Another browser tab may have begun a drive since this one opened.
+    if (!recorder) await dispatch(loadDrive());
     if (!recorder) {
       await eraseStoredDrive();
       await dispatch(storeDraft(draftId, (draft) => void (draft.date = toDay(new Date()))));
       dispatch(adopt(new Recorder({ draftId })));
     }
-    recorder.resume();
+    if (recorder.view.draftId === draftId) recorder.resume();
   });
 
 export const pauseDrive = () => () => recorder?.pause();

@@ -1,12 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { countUnreadable } from "../services/storage/records";
-import { loadDrafts } from "./draftsSlice";
+import { loadDrafts, reloadDraft } from "./draftsSlice";
 import { loadDrive } from "./driveSlice";
 import { loadEntitlement } from "./entitlementSlice";
 import { loadSettings } from "./settingsSlice";
 import { loadLinkRemovals } from "./linkRemovalsSlice";
-import { loadNewestTrips } from "./tripsSlice";
+import { loadNewestTrips, reloadTrip } from "./tripsSlice";
 import { loadVehicles } from "./vehiclesSlice";
 
 const slice = createSlice({
@@ -37,3 +37,15 @@ export const loadDevice = () => async (dispatch) => {
     dispatch(slice.actions.changed({ isReady: true, hasFailed: true }));
   }
 };
+
+const RELOADERS = new Map([
+  ["trip", reloadTrip],
+  ["draft", reloadDraft],
+  ["vehicle", loadVehicles],
+  ["settings", loadSettings],
+  ["entitlement", loadEntitlement],
+]);
+
+/** Takes in a record that another browser tab has changed. */
+export const reloadRecord = (name, id) => (dispatch) =>
+  RELOADERS.has(name) && dispatch(RELOADERS.get(name)(id));

@@ -5,7 +5,7 @@ import { storedTrips } from "../services/storage/collections";
 import { inTurn } from "./inTurn";
 
 const FIRST_SCREENFUL = 8;
-const BATCH = 250;
+const BATCH = 100;
 const FIRST_PAINT_MS = 150;
 
 const slice = createSlice({
@@ -70,6 +70,11 @@ export const loadNewestTrips = () => async (dispatch) => {
       await loadNext(BATCH);
     }
   };
+};
+
+export const reloadTrip = (id) => async (dispatch) => {
+  const trip = await storedTrips.read(id);
+  dispatch(trip ? slice.actions.saved(trip) : slice.actions.removed(id));
 };
 
 // Changes start from the stored record, which another browser tab may have written since.

@@ -7,7 +7,7 @@ export function applySystemChrome({ scheme, colors }) {
     :root { color-scheme: ${scheme}; }
     html, body { background: ${colors.page}; }
     input { text-overflow: ellipsis; }
-    [data-field] > input:focus-visible { outline: none !important; box-shadow: none !important; }
+    main:focus-visible, [data-field] > input:focus-visible { outline: none !important; box-shadow: none !important; }
     :focus-visible, [data-field]:has(> input:focus-visible) {
       outline: 2px solid ${colors.action} !important;
       outline-offset: 2px;

@@ -70,11 +70,11 @@ export default function DriveCard({ form }) {
       <NumberField
         label="Energy used"
         placeholder="Optional"
-        suffix={ENERGY_UNITS[draft.prices[reading.energyType].unit].label}
+        suffix={ENERGY_UNITS[draft.energyUsed[family].unit].label}
         hint="If you know it, it takes the place of the estimate."
-        value={draft.energyUsed[family]}
+        value={draft.energyUsed[family].text}
         error={reading.energyUsed.error}
-        onChangeText={(text) => edit((next) => (next.energyUsed[family] = text))}
+        onChangeText={(text) => edit((next) => (next.energyUsed[family].text = text))}
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -6,6 +6,7 @@ import { openRepeat } from "../../store/draftsSlice";
 import { selectAreTripsLoaded, selectTripsByEntry } from "../../store/tripsSlice";
 import { column, space } from "../../theme";
 import Header from "../layout/Header";
+import UnfinishedTrips from "../steps/UnfinishedTrips";
 import DriveInProgress from "../tracking/DriveInProgress";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -15,7 +16,9 @@ import HistoryStats from "./HistoryStats";
 import LinkRemovalNotice from "./LinkRemovalNotice";
 import StartButtons from "./StartButtons";
 import StorageNotices from "./StorageNotices";
-import UnfinishedTrips from "./UnfinishedTrips";
+
+// A drive that is being set up or recorded has its own card.
+const isPastRecording = ({ kind, drive }) => kind === "planned" || drive;
 
 /** Everything on History that stands above the trips. */
 export default function HistoryTop() {
@@ -23,8 +26,6 @@ export default function HistoryTop() {
   const dispatch = useDispatch();
   const [lastTrip] = useSelector(selectTripsByEntry);
   const isComplete = useSelector(selectAreTripsLoaded);
-  // Out of sight it would be redrawn on every keystroke of a draft.
-  const isFocused = useIsFocused();
   const repeat = () => navigation.navigate("Costs", { draftId: dispatch(openRepeat(lastTrip)) });
 
   return (
@@ -36,7 +37,7 @@ export default function HistoryTop() {
         <DriveInProgress />
         {lastTrip ? <HistoryStats /> : isComplete && <EmptyHistory />}
         <StartButtons />
-        {isFocused && <UnfinishedTrips />}
+        <UnfinishedTrips isWanted={isPastRecording} />
         {lastTrip && (
           <Row spread style={styles.caption}>
             <AppText variant="caption" tone="caption" level={2}>

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 
 import ConfirmDialog from "../ui/ConfirmDialog";
 
@@ -8,6 +9,12 @@ export default function LeaveGuard({ hasChanges }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (!hasChanges || Platform.OS !== "web") return undefined;
+    const ask = (event) => event.preventDefault();
+    window.addEventListener("beforeunload", ask);
+    return () => window.removeEventListener("beforeunload", ask);
+  }, [hasChanges]);
   if (!leaving) return null;
 
   function leave() {

@@ -1,6 +1,6 @@
 import { isBlank } from "@tripcost/domain";
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { usePlaceSearch } from "../../hooks/usePlaceSearch";
 import { useRowInput } from "../../hooks/useRowInput";
@@ -17,10 +17,7 @@ const KEY_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 export default function PlaceField({ list, index, label, grip }) {
   const { waypoints } = list.form.draft;
   const { id, text, place } = waypoints[index];
-  const [input, inputProps] = useRowInput({
-    isNew: list.insertedId === id,
-    hasPlace: Boolean(place),
-  });
+  const input = useRowInput({ wantsFocus: list.wantedId === id, hasPlace: Boolean(place) });
   const [highlighted, setHighlighted] = useState(0);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSearching = list.activeId === id && !place && !isBlank(text);
@@ -29,7 +26,9 @@ export default function PlaceField({ list, index, label, grip }) {
 
   function choose(found) {
     list.setWaypoint(id, { text: found.label, place: found });
-    input.current?.blur();
+    const next = waypoints.slice(index + 1).find((other) => isBlank(other.text));
+    if (next) list.focusRow(next.id);
+    else if (Platform.OS !== "web") Keyboard.dismiss();
   }
 
   function type(typed) {
@@ -39,10 +38,13 @@ export default function PlaceField({ list, index, label, grip }) {
     list.setWaypoint(id, { text: typed, place: null });
   }
 
-  function highlight({ nativeEvent: { key } }) {
+  function actOnKey(event) {
+    const { key } = event.nativeEvent;
     const count = search.places.length;
-    if (key in KEY_STEPS && count > 0)
-      setHighlighted((highlighted + KEY_STEPS[key] + count) % count);
+    if (key === "Escape") list.activate(null);
+    if (!(key in KEY_STEPS) || count === 0) return;
+    event.preventDefault();
+    setHighlighted((highlighted + KEY_STEPS[key] + count) % count);
   }
 
   // Enter waits for the answer to the whole text, and never takes one for half of it.
@@ -61,11 +63,13 @@ export default function PlaceField({ list, index, label, grip }) {
           placeholder={label}
           value={text}
           maxLength={LONGEST_SEARCH}
-          {...inputProps}
+          selectTextOnFocus={Boolean(place)}
+          submitBehavior="submit"
+          blurOnSubmit={false}
           enterKeyHint="search"
           onFocus={() => list.activate(id)}
           onChangeText={type}
-          onKeyPress={highlight}
+          onKeyPress={actOnKey}
           onSubmitEditing={() => setIsSubmitted(true)}
           style={styles.field}
           suffix={

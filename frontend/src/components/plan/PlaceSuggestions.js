@@ -16,6 +16,9 @@ const ICONS = {
   coordinates: "location-crosshairs",
 };
 
+// Only a browser's arrow keys move the highlight.
+const bringIntoView = (row) => void row?.scrollIntoView({ block: "nearest" });
+
 function Suggestions({ search: { places, isCurrent, error, retry }, highlighted, ...on }) {
   useAnnouncement(isCurrent && places.length > 0 && showCount(places.length, "suggestion"));
   if (error) {
@@ -35,6 +38,7 @@ function Suggestions({ search: { places, isCurrent, error, retry }, highlighted,
       title={place.name}
       detail={place.detail}
       lit={index === highlighted}
+      ref={index === highlighted && index > 0 ? bringIntoView : undefined}
       onPress={() => on.onChoose(place)}
     >
       {place.note && (

@@ -61,6 +61,9 @@ export default function RouteChoices({ draft, routes: { options, choose } }) {
       />
       {options.length > 0 && (
         <Card style={styles.card}>
+          {draft.isManual && (
+            <Notice message="The distance you typed below is used. Choose a route to use its distance." />
+          )}
           <View role="radiogroup" aria-label="Route">
             {options.map((option) => (
               <OptionRow

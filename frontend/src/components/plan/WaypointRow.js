@@ -33,7 +33,7 @@ export default function WaypointRow({ id }) {
 
   const role = waypointRole(index, count);
   const isLast = index === count - 1;
-  const leg = legAfter(draft, index);
+  const leg = !draft.isManual && legAfter(draft, index);
   const step = (by) => list.arrangement.move(index, index + by);
   return (
     <View style={styles.row}>

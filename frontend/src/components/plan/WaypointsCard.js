@@ -16,18 +16,18 @@ export default function WaypointsCard({ form, setWaypoint, scrollRef, onTypeDist
   const { draft, edit } = form;
   const arrangement = useArrangement(form);
   const [activeId, setActiveId] = useState(null);
-  const [insertedId, setInsertedId] = useState(null);
+  const [wantedId, focusRow] = useState(null);
   const [movingId, setMovingId] = useState(null);
   const { message, isRefusal } = arrangement.status ?? {};
   useAnnouncement(message);
 
   const list = {
-    ...{ form, arrangement, activeId, insertedId, movingId, setWaypoint, onTypeDistance },
+    ...{ form, arrangement, activeId, wantedId, focusRow, movingId, setWaypoint, onTypeDistance },
     activate(id) {
       setActiveId(id);
-      setInsertedId(null);
+      focusRow(null);
     },
-    insert: (index) => setInsertedId(arrangement.insert(index)),
+    insert: (index) => focusRow(arrangement.insert(index)),
     toggleMoveButtons: (id) => setMovingId((current) => (current === id ? null : id)),
   };
 

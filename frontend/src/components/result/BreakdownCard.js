@@ -12,11 +12,14 @@ const DISTANCE_SOURCES = {
   manual: "The distance was typed in.",
 };
 
+// Arabic digits would otherwise run the sum from right to left.
+const keepInOrder = (term) => (/[\u0660-\u0669]/.test(term) ? `${term}\u200e` : term);
+
 function showWorking(trip) {
   const terms = energyWorking({ ...trip, consumption: trip.vehicle.consumption }).flatMap(
     ({ operator, value, label }) => [operator, showNumber(value), label],
   );
-  return `${terms.filter(Boolean).join(" ")} = ${showNumber(trip.quote.energy)}`;
+  return [...terms.filter(Boolean), "=", showNumber(trip.quote.energy)].map(keepInOrder).join(" ");
 }
 
 function showBasis({ vehicle, energyUsed, distanceSource }) {

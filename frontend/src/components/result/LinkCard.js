@@ -1,4 +1,3 @@
-import { linkState } from "@tripcost/domain";
 import { useState } from "react";
 
 import { useAction } from "../../hooks/useAction";
@@ -14,11 +13,9 @@ const WHAT_IS_UPLOADED =
   "This uploads the title, distance and total, each name with its amount and paid mark, and the " +
   "route without the 300 m at each end. Anyone with the link can see them for 7 days.";
 
-export default function LinkCard({ trip }) {
-  const [openedAt] = useState(Date.now);
+export default function LinkCard({ trip, state }) {
   const [isAsking, setIsAsking] = useState(false);
   const publishing = useAction(() => publishLink(trip.id));
-  const state = linkState(trip, openedAt);
 
   function publish() {
     setIsAsking(false);
@@ -31,17 +28,6 @@ export default function LinkCard({ trip }) {
         <Notice tone="danger" message={publishing.error.message}>
           <Button variant="link" label="Retry" onPress={publish} />
         </Notice>
-      )}
-      {state === "outdated" && (
-        <>
-          <Notice tone="warning" message="The link does not show your latest changes." />
-          <Button
-            icon="arrows-rotate"
-            label="Update link"
-            busy={publishing.isPending}
-            onPress={publish}
-          />
-        </>
       )}
       {state === "current" || state === "outdated" ? (
         <LiveLink trip={trip} />

@@ -8,19 +8,22 @@ import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 import Toggle from "../ui/Toggle";
 
-function describeRide(person, unit) {
+function describeRide(person, { drive, distance: { unit }, distanceSource }) {
   if (rideStage(person) === "awaited") return ["Never picked up"];
-  const at = (kilometres) => showKm(Number(kilometres), unit);
+  const scale =
+    drive && distanceSource !== "gps" ? ` of GPS's ${showKm(drive.distanceKm, unit)}` : "";
+  const at = (kilometres) => showKm(Number(kilometres), unit) + scale;
   return [
     person.pickupKm && `In at ${at(person.pickupKm)}`,
     person.dropoffKm && `Out at ${at(person.dropoffKm)}`,
   ];
 }
 
-function describe({ person, status, tookLeftover }, { distance, currency }) {
+function describe({ person, status, tookLeftover }, trip) {
+  const { currency } = trip;
   return [
     person.isDriver && "Driver",
-    ...describeRide(person, distance.unit),
+    ...describeRide(person, trip),
     tookLeftover && `Takes a leftover ${showMoney(smallestAmount(currency), currency)}`,
     status === "free" && "Nothing to pay",
   ]

@@ -4,7 +4,7 @@ import { useState } from "react";
 import NumberField from "../ui/NumberField";
 
 /** Stores the price as it is typed. Text that is not a valid price leaves no default. */
-export default function DefaultPriceField({ label, price, unit, currency, onChange }) {
+export default function DefaultPriceField({ price, unit, currency, onChange, ...field }) {
   const [text, setText] = useState(price ? toEntry(price).text : "");
   const read = (typed) => attempt(() => (isBlank(typed) ? null : readPrice(typed, unit, currency)));
 
@@ -15,7 +15,7 @@ export default function DefaultPriceField({ label, price, unit, currency, onChan
 
   return (
     <NumberField
-      label={label}
+      {...field}
       placeholder="Optional"
       suffix={`${currency} per ${ENERGY_UNITS[unit].label}`}
       value={text}

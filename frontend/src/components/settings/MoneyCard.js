@@ -22,6 +22,7 @@ export default function MoneyCard({ settings, onChange }) {
       <DefaultPriceField
         key={currency + fuelPriceUnit}
         label="Default fuel price"
+        hint="For petrol and diesel."
         price={settings.defaultFuelPrice}
         unit={fuelPriceUnit}
         currency={currency}

@@ -11,7 +11,9 @@ export default function MoneyRow({ name, detail, amount, testID, children }) {
     <View testID={testID} style={styles.row}>
       <Row accessible spread style={styles.line}>
         <View style={styles.words}>
-          <AppText variant="strong">{name}</AppText>
+          <AppText variant="strong" style={styles.name}>
+            {name}
+          </AppText>
           {Boolean(detail) && (
             <AppText variant="small" tone="secondary">
               {detail}
@@ -31,5 +33,6 @@ const useStyles = themedStyles((colors) => ({
   row: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
   line: { alignItems: "flex-start" },
   words: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(120) },
+  name: { textAlign: "left" },
   amount: { marginLeft: "auto", maxWidth: "100%" },
 }));

@@ -10,7 +10,7 @@ export default function NumberField(props) {
       // This gives the iOS number pad its Done key.
       enterKeyHint="done"
       // Left on, Android selects the text again when the field moves, and the next digit replaces it.
-      selectTextOnFocus={!isFocused}
+      selectTextOnFocus={!isFocused && props.value !== ""}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       {...props}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { LIMITS, catalogueName, preferredConsumptionUnit } from "@tripcost/domain";
+import { preferredConsumptionUnit, vehicleNameOf } from "@tripcost/domain";
 import { useSelector } from "react-redux";
 
 import { useAction } from "../../hooks/useAction";
@@ -25,7 +25,7 @@ export default function CatalogueChoice({ form: { draft, reading, edit, check } 
   function saveAsVehicle() {
     if (reading.vehicle.error) return check.reveal();
     const { entry, energyType, consumption } = reading.vehicle.value;
-    const name = catalogueName(entry).slice(0, LIMITS.vehicleName);
+    const name = vehicleNameOf(entry);
     const fields = { name, energyType, consumption, catalogueRef: entry.ref, odometer: null };
     return saving.mutate({ fields, draftId: draft.id });
   }

@@ -1,10 +1,4 @@
-import {
-  LIMITS,
-  catalogueName,
-  energyFamily,
-  isBlank,
-  preferredConsumptionUnit,
-} from "@tripcost/domain";
+import { energyFamily, isBlank, preferredConsumptionUnit, vehicleNameOf } from "@tripcost/domain";
 import { useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { useSelector } from "react-redux";
@@ -22,6 +16,7 @@ import EnergyTypeField from "./EnergyTypeField";
 export default function VehicleFields({ control }) {
   const settings = useSelector(selectSettings);
   const [entry, setEntry] = useState(null);
+  const [otherFigures, setOtherFigures] = useState({});
   const consumptionInput = useRef(null);
   const name = useController({ control, name: "name" });
   const odometer = useController({ control, name: "odometer" });
@@ -30,10 +25,9 @@ export default function VehicleFields({ control }) {
   const { field: catalogueRef } = useController({ control, name: "catalogueRef" });
 
   function prefill(picked) {
-    const nameOf = (source) => source && catalogueName(source).slice(0, LIMITS.vehicleName);
-    if (isBlank(name.field.value) || name.field.value === nameOf(entry)) {
-      name.field.onChange(nameOf(picked));
-    }
+    const isOwnName =
+      !isBlank(name.field.value) && name.field.value !== (entry && vehicleNameOf(entry));
+    if (!isOwnName) name.field.onChange(vehicleNameOf(picked));
     setEntry(picked);
     catalogueRef.onChange(picked.ref);
     energyType.onChange(picked.energyType);
@@ -46,7 +40,9 @@ export default function VehicleFields({ control }) {
     if (next === energyType.value) return;
     // Litres say nothing about kilowatt-hours.
     if (energyFamily(next) !== energyFamily(energyType.value)) {
-      consumption.onChange({ text: "", unit: preferredConsumptionUnit(next, settings) });
+      const blank = { text: "", unit: preferredConsumptionUnit(next, settings) };
+      setOtherFigures({ [energyFamily(energyType.value)]: consumption.value });
+      consumption.onChange(otherFigures[energyFamily(next)] ?? blank);
     }
     setEntry(null);
     catalogueRef.onChange(null);

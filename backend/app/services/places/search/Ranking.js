@@ -1,7 +1,7 @@
 import { sortedBy } from "../geography.js";
 import { houseKeyOf } from "../words.js";
 import { candidatesFor } from "./candidates.js";
-import { partsOf, readingsOf, withoutFillers } from "./readings.js";
+import { compoundsOf, partsOf, readingsOf, withoutFillers } from "./readings.js";
 import { WHOLLY_NAMED, placeScore, textScore } from "./score.js";
 import { Slips } from "./slips.js";
 
@@ -36,6 +36,9 @@ export class Ranking {
       const slips = new Slips([this.#regional, this.#world], this.#hits.size === 0);
       const slipped = readings.flatMap((reading) => slips.applyTo(reading));
       for (const reading of [...looser, ...slipped]) this.#collect(reading, true);
+    }
+    if (this.#hits.size === 0) {
+      for (const reading of compoundsOf(query).flatMap(readingsOf)) this.#collect(reading, true);
     }
     if (this.#hits.size === 0 && readings.length > 0) {
       for (const part of partsOf(readings.at(-1))) this.#collect(part);

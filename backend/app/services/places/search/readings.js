@@ -76,3 +76,12 @@ export function partsOf(reading) {
       part(terms.slice(-at - 1), terms.slice(0, -at - 1)),
     ]);
 }
+
+const MOST_COMPOUND_WORDS = 4;
+
+/** A short query with each pair of neighbouring words written as one: "Rheinpark Stadion". */
+export function compoundsOf(query) {
+  const words = query.trim().split(/\s+/);
+  if (words.length > MOST_COMPOUND_WORDS) return [];
+  return words.slice(1).map((word, at) => words.toSpliced(at, 2, words[at] + word).join(" "));
+}

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { readDraft } from "@tripcost/domain";
 import { useSelector } from "react-redux";
 
 import { selectUnfinished } from "../../store/draftsSlice";
-import DiscardDraft from "../steps/DiscardDraft";
-import { stepsOf } from "../steps/steps";
+import DiscardDraft from "./DiscardDraft";
+import { stepsOf } from "./steps";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 
@@ -28,9 +28,10 @@ function UnfinishedTrip({ draft }) {
   );
 }
 
-/** Half-entered trips. A drive that is still being set up or recorded has its own notice. */
-export default function UnfinishedTrips() {
-  return useSelector(selectUnfinished)
-    .filter(({ kind, drive }) => kind === "planned" || drive)
-    .map((draft) => <UnfinishedTrip key={draft.id} draft={draft} />);
+/** A notice for each half-entered trip that `isWanted`. */
+export default function UnfinishedTrips({ isWanted }) {
+  const drafts = useSelector(selectUnfinished);
+  // Out of sight they would be redrawn on every keystroke of a draft.
+  if (!useIsFocused()) return null;
+  return drafts.filter(isWanted).map((draft) => <UnfinishedTrip key={draft.id} draft={draft} />);
 }
