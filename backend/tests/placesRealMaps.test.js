@@ -55,6 +55,7 @@ describe("search on real maps", { skip: withoutRealData }, () => {
 
   test("points of interest are found by name, or by kind and town", async () => {
     await assertFinds({ "Schloss Vaduz, Vaduz, Liechtenstein": ["schloss vad", "Vaduz castle"] });
+    await assertFinds({ "Rheinparkstadion, Vaduz, Liechtenstein": ["Rheinpark Stadion"] });
     const { name, kind, routable } = await best("malta airport");
     assert.deepEqual([name, kind, routable], ["Malta International Airport", "poi", true]);
   });

@@ -13,6 +13,11 @@ function findFaults() {
     if (Math.min(width, height) < 43.5) report(`${width}×${height} target`, control);
   }
 
+  for (const number of [...document.querySelectorAll("input[inputmode=decimal]")].filter(isShown)) {
+    if (number.value.length <= 5 && number.scrollWidth > number.clientWidth + 1)
+      report("clipped", number);
+  }
+
   const hasText = ({ childNodes }) =>
     [...childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
   for (const text of [...document.body.querySelectorAll("*")].filter(hasText).filter(isShown)) {

@@ -163,6 +163,8 @@ async function driving(page, stop) {
   await expect(heading(page, "Petrol, per litre")).toBeVisible();
   await stop("nearby prices");
   await page.getByRole("button", { name: /REPSOL/ }).click();
+  await button(page, "Step 2: People").click();
+  await stop("people after a drive");
   await saveTrip(page);
   await stop("tracked result");
 }

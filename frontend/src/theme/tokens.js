@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 
 import { FONTS } from "./fonts";
 
@@ -74,19 +74,31 @@ export const radius = { small: 14, field: 20, card: 28, round: 999 };
 export const size = { target: 44, field: 52, button: 54, column: 640, tabBar: 68 };
 
 // Phones scale text by themselves. Browsers do so only for sizes given in rem.
-export const scalable = (points) => (Platform.OS === "web" ? `${points / 16}rem` : points);
+const scalable = (points) => (Platform.OS === "web" ? `${points / 16}rem` : points);
 
-const style = (fontFamily, fontSize, lineHeight, more) => ({
+/** Titles and tab labels must keep their words whole, so they grow by half at most. */
+export const CAPPED_GROWTH = 1.5;
+export const CAPPED_VARIANTS = ["display", "tab"];
+const capped = (points) =>
+  Platform.OS === "web" ? `min(${scalable(points)}, ${points * CAPPED_GROWTH}px)` : points;
+
+/** A width that grows with the user's text size, so that rows wrap before words are squeezed. */
+export const textWidth = (points) =>
+  Platform.OS === "web" ? scalable(points) : points * PixelRatio.getFontScale();
+
+const styleSizedBy = (sized) => (fontFamily, fontSize, lineHeight, more) => ({
   fontFamily,
-  fontSize: scalable(fontSize),
-  lineHeight: scalable(lineHeight),
+  fontSize: sized(fontSize),
+  lineHeight: sized(lineHeight),
   ...more,
 });
+const style = styleSizedBy(scalable);
+const cappedStyle = styleSizedBy(capped);
 const lining = { fontVariant: ["lining-nums"] };
 const capitals = { letterSpacing: 1.1, textTransform: "uppercase" };
 
 export const type = {
-  display: style(FONTS.serif, 32, 38, lining),
+  display: cappedStyle(FONTS.serif, 32, 38, lining),
   heading: style(FONTS.serif, 24, 29, lining),
   body: style(FONTS.sans, 16, 23),
   strong: style(FONTS.sansBold, 16, 23),
@@ -95,6 +107,7 @@ export const type = {
   caption: style(FONTS.sansBold, 13, 18, capitals),
   label: style(FONTS.sansBold, 12, 17, capitals),
   tiny: style(FONTS.sansBold, 12, 16),
+  tab: cappedStyle(FONTS.sansBold, 12, 16),
 };
 
 export const cardSurface = (colors) => ({

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native"
 import { useAction } from "../../hooks/useAction";
 import { billing } from "../../services/billing";
 import { buyPro, restorePro } from "../../store/entitlementSlice";
-import { scalable, space } from "../../theme";
+import { textWidth, space } from "../../theme";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   // Leaves room for the focus ring, which scrolling would clip.
   offer: { margin: -space.xxs },
   content: { gap: space.xs, padding: space.xxs },
-  buy: { flexGrow: 3, flexBasis: scalable(130) },
-  restore: { flexGrow: 1, flexBasis: scalable(130) },
+  buy: { flexGrow: 3, flexBasis: textWidth(130) },
+  restore: { flexGrow: 1, flexBasis: textWidth(130) },
 });

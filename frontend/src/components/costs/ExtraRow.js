@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { scalable, space, themedStyles } from "../../theme";
+import { textWidth, space, themedStyles } from "../../theme";
 import NumberField from "../ui/NumberField";
 import RoundButton from "../ui/RoundButton";
 import Row from "../ui/Row";
@@ -48,5 +48,5 @@ export default function ExtraRow({ name, extra, reading, currency, isNew, onChan
 const useStyles = themedStyles((colors) => ({
   extra: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
   fields: { alignItems: "flex-start" },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(130) },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130) },
 }));

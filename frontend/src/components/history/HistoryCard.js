@@ -3,7 +3,7 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { showDistance, showMoney, showTripDay } from "../../services/display";
-import { cardSurface, scalable, space, themedStyles } from "../../theme";
+import { cardSurface, textWidth, space, themedStyles } from "../../theme";
 import RouteDrawing from "../map/RouteDrawing";
 import { shapesOf } from "../map/shapes";
 import AppText from "../ui/AppText";
@@ -57,6 +57,6 @@ const useStyles = themedStyles((colors) => ({
   picture: { height: 188, alignItems: "flex-end", padding: space.sm },
   facts: { gap: space.xxs, paddingVertical: space.sm, paddingHorizontal: space.md },
   headline: { alignItems: "flex-start" },
-  grow: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(130) },
+  grow: { flexGrow: 1, maxWidth: "100%", flexBasis: textWidth(130) },
   total: { maxWidth: "100%" },
 }));

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { column, scalable, space, themedStyles } from "../../theme";
+import { column, textWidth, space, themedStyles } from "../../theme";
 import AppText from "../ui/AppText";
 import RoundButton from "../ui/RoundButton";
 import Row from "../ui/Row";
@@ -36,5 +36,5 @@ const useStyles = themedStyles((colors) => ({
   band: { backgroundColor: colors.header },
   content: { ...column, gap: space.sm, paddingVertical: space.lg },
   line: { gap: space.sm },
-  words: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(160) },
+  words: { flexGrow: 1, maxWidth: "100%", flexBasis: textWidth(160) },
 }));

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { cardSurface, column, size, space, themedStyles } from "../../theme";
 import AppText from "../ui/AppText";
@@ -31,7 +31,7 @@ export default function TabBar({ state, navigation, insets }) {
               style={[styles.tab, index === state.index && styles.current]}
             >
               <Icon name={ICONS[name]} size={20} tone={tone} />
-              <AppText variant="tiny" tone={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
+              <AppText variant="tab" tone={tone}>
                 {name}
               </AppText>
             </Tap>
@@ -53,6 +53,4 @@ const useStyles = themedStyles((colors) => ({
   bar: { ...cardSurface(colors), flexDirection: "row", minHeight: size.tabBar, padding: 6 },
   tab: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: 22 },
   current: { backgroundColor: colors.raised },
-  // Three labels share one line, so in a browser too they grow by half at most.
-  label: Platform.select({ web: { fontSize: "min(0.75rem, 18px)" } }),
 }));

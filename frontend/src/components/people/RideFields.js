@@ -2,7 +2,7 @@ import { typedRideOf } from "@tripcost/domain";
 import { StyleSheet } from "react-native";
 
 import { showTyped } from "../../services/display";
-import { scalable, space } from "../../theme";
+import { textWidth, space } from "../../theme";
 import NumberField from "../ui/NumberField";
 import Row from "../ui/Row";
 
@@ -35,5 +35,5 @@ export default function RideFields({ person, who, unit, reading, onChange }) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: "flex-start", paddingTop: space.xxs },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(130) },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130) },
 });

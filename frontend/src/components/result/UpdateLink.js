@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { useAction } from "../../hooks/useAction";
 import { publishLink } from "../../store/linkActions";
-import { scalable } from "../../theme";
+import { textWidth } from "../../theme";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import ErrorText from "../ui/ErrorText";
@@ -30,5 +30,5 @@ export default function UpdateLink({ tripId }) {
 }
 
 const styles = StyleSheet.create({
-  reason: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(110) },
+  reason: { flexGrow: 1, maxWidth: "100%", flexBasis: textWidth(110) },
 });

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { scalable, space, themedStyles } from "../../theme";
+import { textWidth, space, themedStyles } from "../../theme";
 import AppText from "./AppText";
 import Row from "./Row";
 
@@ -32,7 +32,7 @@ export default function MoneyRow({ name, detail, amount, testID, children }) {
 const useStyles = themedStyles((colors) => ({
   row: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
   line: { alignItems: "flex-start" },
-  words: { flexGrow: 1, maxWidth: "100%", flexBasis: scalable(120) },
+  words: { flexGrow: 1, maxWidth: "100%", flexBasis: textWidth(120) },
   name: { textAlign: "left" },
   amount: { marginLeft: "auto", maxWidth: "100%" },
 }));

@@ -2,7 +2,7 @@ import { useId, useRef } from "react";
 import { TextInput, View } from "react-native";
 
 import { useVisibleError } from "../../hooks/useFormCheck";
-import { fieldSurface, size, space, themedStyles, type, useColors } from "../../theme";
+import { fieldSurface, size, space, textWidth, themedStyles, type, useColors } from "../../theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import ErrorText from "./ErrorText";
@@ -25,7 +25,10 @@ export default function TextField({ label, bare, error, hint, suffix, style, ref
   return (
     <View style={[styles.field, style]}>
       {!bare && <FieldLabel>{label}</FieldLabel>}
-      <View dataSet={{ field: true }} style={[styles.box, shownError && styles.invalid]}>
+      <View
+        dataSet={{ field: true }}
+        style={[styles.box, unit && styles.wrapping, shownError && styles.invalid]}
+      >
         <TextInput
           ref={inputRef}
           aria-label={unit ? `${label}, ${unit}` : label}
@@ -35,7 +38,7 @@ export default function TextField({ label, bare, error, hint, suffix, style, ref
           autoComplete="off"
           autoCorrect={false}
           placeholderTextColor={colors.muted}
-          style={styles.input}
+          style={[styles.input, unit && styles.besideUnit]}
           {...input}
         />
         {unit ? (
@@ -71,9 +74,13 @@ export default function TextField({ label, bare, error, hint, suffix, style, ref
 const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
   box: { ...fieldSurface(colors), flexDirection: "row", alignItems: "center" },
+  // With large text the unit goes under the number, which must stay readable.
+  wrapping: { flexWrap: "wrap" },
+  besideUnit: { flexBasis: textWidth(76), maxWidth: "100%" },
   invalid: { borderColor: colors.danger },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minWidth: size.target,
     minHeight: size.field - 2,
     paddingHorizontal: space.sm,
@@ -83,5 +90,5 @@ const useStyles = themedStyles((colors) => ({
     fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
   },
-  unit: { maxWidth: "65%", paddingLeft: space.xxs, paddingRight: space.sm },
+  unit: { paddingLeft: space.xxs, paddingRight: space.sm, marginLeft: "auto" },
 }));
