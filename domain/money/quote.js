@@ -28,12 +28,13 @@ function energyCostUnits({ currency, distance, consumption, price, energyUsed })
   return countSteps(used.mul(unitPrice), digits);
 }
 
-function extrasCostUnits(extras, currency) {
+function extrasCostUnits(trip) {
+  const extras = trip.extras ?? [];
   if (extras.length > LIMITS.extras) {
     throw new InputError(`A trip can have at most ${LIMITS.extras} extras.`);
   }
   return extras.reduce((sum, { amount, included = true }) => {
-    const units = checkedExtra(amount, currency);
+    const units = checkedExtra(amount, trip.currency);
     return included ? sum + units : sum;
   }, 0n);
 }
@@ -43,19 +44,14 @@ function roadParts(trip, payers) {
     trip.trackedKm == null ? checkedKm(trip.distance) : exact(trip.trackedKm, "Tracked distance");
   if (lengthKm.lt(0)) throw new InputError("Tracked distance cannot be negative.");
   const rides = new Map(trip.participants.map((person) => [person, readRide(person, lengthKm)]));
-  if (lengthKm.n > 0n)
-    return shareRoad(
-      payers.map((payer) => rides.get(payer)),
-      lengthKm,
-    );
+  const measured = payers.map((payer) => rides.get(payer));
+  if (lengthKm.n > 0n) return shareRoad(measured, lengthKm);
 
   // With no distance measured, all that is known is who got both in and out at the start.
   const whole = new Fraction(1);
   const rodeNothing = ({ pickupKm, dropoffKm }) => pickupKm != null && dropoffKm != null;
-  return shareRoad(
-    payers.map((payer) => ({ from: ZERO, to: rodeNothing(payer) ? ZERO : whole })),
-    whole,
-  );
+  const assumed = payers.map((payer) => ({ from: ZERO, to: rodeNothing(payer) ? ZERO : whole }));
+  return shareRoad(assumed, whole);
 }
 
 /** The trip's cost before it is split: `{ energy, total }`. */
@@ -63,10 +59,7 @@ export function priceTrip(trip) {
   const energy = energyCostUnits(trip);
   return {
     energy: fromMinorUnits(energy, trip.currency),
-    total: fromMinorUnits(
-      energy + extrasCostUnits(trip.extras ?? [], trip.currency),
-      trip.currency,
-    ),
+    total: fromMinorUnits(energy + extrasCostUnits(trip), trip.currency),
   };
 }
 
@@ -76,7 +69,7 @@ export function priceTrip(trip) {
  */
 export function explainTrip(trip) {
   const energy = energyCostUnits(trip);
-  const extras = extrasCostUnits(trip.extras ?? [], trip.currency);
+  const extras = extrasCostUnits(trip);
   const payers = findPayers(trip.participants, trip.splitMode);
   const { parts, emptyPart } = roadParts(trip, payers);
 
