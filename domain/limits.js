@@ -10,5 +10,6 @@ export const LIMITS = {
   vehicleName: 40,
   extraLabel: 40,
   title: 80,
+  storedLinePoints: 300,
   freeVehicles: 2,
 };

@@ -11,3 +11,13 @@ export function haversineKm(from, to) {
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(halfChord)));
 }
+
+export const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
+
+export const kmPerDegreeEast = (lat) => KM_PER_DEGREE * Math.max(0.01, Math.cos(toRadians(lat)));
+
+export function boxAround({ lat, lng }, km) {
+  const height = km / KM_PER_DEGREE;
+  const width = km / kmPerDegreeEast(lat);
+  return { south: lat - height, north: lat + height, west: lng - width, east: lng + width };
+}

@@ -1,5 +1,5 @@
 // A position on a line is a point's index plus the fraction of the way to the next point.
-import { haversineKm, toRadians } from "../geo/distance.js";
+import { KM_PER_DEGREE, haversineKm, toRadians } from "../geo/distance.js";
 import { decodeLine, encodeLine, simplifyLine } from "../geo/line.js";
 
 // 300 m, and a little for the rounding of an encoded line.
@@ -7,7 +7,6 @@ const HIDDEN_RADIUS_KM = 0.302;
 // A shorter stretch that comes back to an end is a turn round the block, and is hidden too.
 const LOCAL_LOOP_KM = 2;
 const MAX_PUBLIC_POINTS = 300;
-const KM_PER_DEGREE = haversineKm({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
 const wrapLongitude = (lng) => ((lng + 540) % 360) - 180;
 

@@ -8,6 +8,7 @@ import { defaultTitle } from "./title.js";
 import { readTripDistance, trackPosition } from "./tripDistance.js";
 import { readTypedRide } from "./typedRide.js";
 import { chosenEnergyType, energyFamily, readVehicleChoice } from "./vehicleChoice.js";
+import { usedWaypoints } from "./waypoints.js";
 
 const hasNoError = (readings) => readings.every(({ error }) => !error);
 const valuesOf = (readings) => readings.map(({ value }) => value).filter(Boolean);
@@ -122,7 +123,6 @@ export function tripFromDraft(draft, { previous, now }) {
   if (!reading.isComplete) throw new InputError("Some of the trip's fields are not valid yet.");
   const { distance, source } = reading.distance.value;
   const participants = withEarlierIds(reading.counted, previous?.participants ?? []);
-  const isEnd = (index) => index === 0 || index === draft.waypoints.length - 1;
   const stillListed = ([personId]) => participants.some(({ id }) => id === personId);
   return {
     id: draft.id,
@@ -133,9 +133,7 @@ export function tripFromDraft(draft, { previous, now }) {
     createdAt: previous?.createdAt ?? now.toISOString(),
     revision: (previous?.revision ?? 0) + 1,
     currency: draft.currency,
-    waypoints: draft.waypoints
-      .filter(({ text }, index) => isEnd(index) || !isBlank(text))
-      .map(({ text, place }) => ({ text, place })),
+    waypoints: usedWaypoints(draft.waypoints).map(({ text, place }) => ({ text, place })),
     roundTrip: draft.roundTrip,
     route: source === "route" ? draft.route : null,
     drive: draft.drive,

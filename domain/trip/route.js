@@ -1,10 +1,9 @@
 import { decodeLine, encodeLine, simplifyLine } from "../geo/line.js";
-
-const STORED_LINE_POINTS = 300;
+import { LIMITS } from "../limits.js";
 
 /** Puts the option in place of any typed distance, with its line made small enough to store. */
 export function chooseRoute(draft, { polyline, distanceKm, durationMin, ferryKm, hasToll, legs }) {
-  const line = encodeLine(simplifyLine(decodeLine(polyline), STORED_LINE_POINTS));
+  const line = encodeLine(simplifyLine(decodeLine(polyline), LIMITS.storedLinePoints));
   draft.route = { polyline: line, distanceKm, durationMin, ferryKm, hasToll, legs };
   draft.isManual = false;
   draft.manualDistance.text = "";

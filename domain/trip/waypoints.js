@@ -8,18 +8,19 @@ export function waypointRole(index, count) {
   return index === count - 1 ? "Destination" : `Stop ${index}`;
 }
 
-/** The first row that still needs a place, or -1. An empty stop is passed over. */
-function firstUnplaced(waypoints) {
-  const isEnd = (index) => index === 0 || index === waypoints.length - 1;
-  return waypoints.findIndex(
-    ({ text, place }, index) => !place && (isEnd(index) || !isBlank(text)),
+/** Both ends, and the stops that have text. An empty stop is passed over. */
+export const usedWaypoints = (waypoints) =>
+  waypoints.filter(
+    ({ text }, index) => index === 0 || index === waypoints.length - 1 || !isBlank(text),
   );
-}
+
+/** The rows that have a place. The router's waypoints and legs are counted along these. */
+export const placedWaypoints = (waypoints) => waypoints.filter(({ place }) => place);
 
 /** What to ask the router for, or null while a row still needs a place. */
 export function routeRequest({ waypoints, roundTrip }) {
-  if (firstUnplaced(waypoints) >= 0) return null;
-  const placed = waypoints.filter(({ place }) => place);
+  if (usedWaypoints(waypoints).some(({ place }) => !place)) return null;
+  const placed = placedWaypoints(waypoints);
   return { waypoints: placed.map(({ place }) => ({ lat: place.lat, lng: place.lng })), roundTrip };
 }
 
@@ -28,6 +29,6 @@ export const routeKey = (draft) => JSON.stringify(routeRequest(draft));
 
 /** Puts the placed rows in `order`, as the router counts them, and leaves empty rows where they are. */
 export function applyOrder(waypoints, order) {
-  const placed = waypoints.filter(({ place }) => place);
+  const placed = placedWaypoints(waypoints);
   return waypoints.map((row) => (row.place ? placed[order[placed.indexOf(row)]] : row));
 }

@@ -4,7 +4,7 @@ import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 
-import { haversineKm } from "#domain";
+import { KM_PER_DEGREE } from "#domain";
 
 import { spanishPriceFile } from "../../backend/tests/support/priceFiles.js";
 import { fromRoot } from "../../scripts/lib/paths.js";
@@ -12,7 +12,6 @@ import { becomePro, button, enterPeople, field, radio } from "./app.js";
 import { expect } from "./fixtures.js";
 
 const MADRID = { latitude: 40.41678, longitude: -3.70379, accuracy: 5 };
-const KM_PER_DEGREE = haversineKm({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
 /**
  * Runs in the page. It notes each use of the location API in `window.locationUse`, and moves the

@@ -1,12 +1,4 @@
-/** Returns a function that runs the work given to it one piece at a time, in order. */
-export function takingTurns() {
-  let lastTurn = Promise.resolve();
-  return (work) => {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  };
-}
+import { takingTurns } from "../services/takingTurns";
 
 /** For each read-change-write of a record, so that two quick changes never undo each other. */
 export const inTurn = takingTurns();

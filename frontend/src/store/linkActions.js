@@ -3,8 +3,8 @@ import { linkState, mergeClaims, shareIdForToken, uploadOf } from "@tripcost/dom
 import { createShare, fetchShare, isGone, removeShare, replaceShare } from "../services/api/shares";
 import { randomHex } from "../services/ids";
 import { readToken, removeToken, writeToken } from "../services/storage/linkTokens";
+import { takingTurns } from "../services/takingTurns";
 import { discardDraft } from "./draftsSlice";
-import { takingTurns } from "./inTurn";
 import { finishLinkRemoval, queueLinkRemoval, selectLinkRemovals } from "./linkRemovalsSlice";
 import { changeTrip, removeStoredTrip, selectTrip } from "./tripsSlice";
 
@@ -74,9 +74,12 @@ export const removeTrip = (tripId) => async (dispatch, getState) => {
   const { share } = selectTrip(getState(), tripId);
   const queueLink = async () => share && dispatch(queueLinkRemoval(share.id));
   // Full storage has room for the queue's record only once the trip has gone.
-  await queueLink().catch(() => {});
+  const isQueued = await queueLink().then(
+    () => true,
+    () => false,
+  );
   await dispatch(removeStoredTrip(tripId));
-  await queueLink();
+  if (!isQueued) await queueLink();
   await dispatch(discardDraft(tripId));
 };
 

@@ -1,6 +1,8 @@
+import { boxAround } from "#domain";
+
 import { regionalFile, worldFile } from "../../db/places/indexFiles.js";
 import { IndexReader } from "../../db/places/IndexReader.js";
-import { boxAround, townOf } from "./geography.js";
+import { townOf } from "./geography.js";
 import { isNearRoad } from "./roadCells.js";
 import { readCoordinates } from "./search/coordinates.js";
 import { formatPoint, labelled } from "./search/labels.js";

@@ -1,16 +1,5 @@
 import { haversineKm } from "#domain";
 
-export const KM_PER_DEGREE = 111.195;
-
-export const kmPerDegreeEast = (lat) =>
-  KM_PER_DEGREE * Math.max(0.01, Math.cos((lat * Math.PI) / 180));
-
-export function boxAround({ lat, lng }, km) {
-  const height = km / KM_PER_DEGREE;
-  const width = km / kmPerDegreeEast(lat);
-  return { south: lat - height, north: lat + height, west: lng - width, east: lng + width };
-}
-
 /** The number of the square, `degrees` wide, that holds a point. Numbers rise by one eastwards. */
 export function cellOf({ lat, lng }, degrees) {
   const columns = Math.round(360 / degrees);

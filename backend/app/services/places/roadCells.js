@@ -1,7 +1,7 @@
-import { haversineKm } from "#domain";
+import { boxAround, haversineKm } from "#domain";
 
 import { FARTHEST_ROAD_M } from "../routing/RoadEngine.js";
-import { boxAround, cellOf, centreOfCell } from "./geography.js";
+import { cellOf, centreOfCell } from "./geography.js";
 
 const CELL_DEGREES = 0.001;
 

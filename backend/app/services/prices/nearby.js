@@ -1,4 +1,4 @@
-import { haversineKm } from "#domain";
+import { boxAround, haversineKm } from "#domain";
 
 import { positionsInBox, pricesInBox } from "../../db/prices.js";
 import { freshSince } from "./freshness.js";
@@ -11,19 +11,13 @@ export const REACH_KM = 30;
 
 // A city fills the list from the first circle, so its thousand other stations are never read.
 const SEARCH_RADII_KM = [3, 10, REACH_KM];
-// Rounded down, so that a box always holds its whole circle.
-const KM_PER_DEGREE = 110;
-
-function boxAround({ lat, lng }, radiusKm) {
-  const height = radiusKm / KM_PER_DEGREE;
-  const width = height / Math.cos((lat * Math.PI) / 180);
-  return { south: lat - height, north: lat + height, west: lng - width, east: lng + width };
-}
+// With a little to spare, so that a box always holds its whole circle.
+const boxHolding = (position, radiusKm) => boxAround(position, radiusKm * 1.01);
 
 async function nearestStations(db, position, filter) {
   let found;
   for (const radiusKm of SEARCH_RADII_KM) {
-    const stations = await pricesInBox(db, boxAround(position, radiusKm), filter);
+    const stations = await pricesInBox(db, boxHolding(position, radiusKm), filter);
     found = stations
       .map((station) => ({ station, km: haversineKm(position, station) }))
       .filter(({ km }) => km <= radiusKm);
@@ -33,7 +27,7 @@ async function nearestStations(db, position, filter) {
 }
 
 async function isCovered(db, position) {
-  const stations = await positionsInBox(db, boxAround(position, REACH_KM));
+  const stations = await positionsInBox(db, boxHolding(position, REACH_KM));
   return stations.some((station) => haversineKm(position, station) <= REACH_KM);
 }
 

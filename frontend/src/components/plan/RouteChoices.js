@@ -1,4 +1,4 @@
-import { decodeLine, isSameRoute, simplifyLine } from "@tripcost/domain";
+import { decodeLine, isSameRoute, placedWaypoints, simplifyLine } from "@tripcost/domain";
 import { StyleSheet, View } from "react-native";
 
 import { showDuration, showKm } from "../../services/display";
@@ -34,7 +34,7 @@ function tagsOf(option, options, unit) {
 }
 
 function describeGaps(route, waypoints, unit) {
-  const placed = waypoints.filter(({ place }) => place);
+  const placed = placedWaypoints(waypoints);
   const describe = ({ waypoint, distanceM }) =>
     `The nearest road is ${showKm(distanceM / 1000, unit)} from ${placed[waypoint].text}.`;
   return route?.offRoad?.map(describe).join(" ");

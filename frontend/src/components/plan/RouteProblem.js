@@ -1,7 +1,9 @@
+import { placedWaypoints } from "@tripcost/domain";
+
 import PlanningProblem from "./PlanningProblem";
 
 function explain(error, waypoints) {
-  const name = waypoints.filter(({ place }) => place)[error.waypoint]?.text;
+  const name = placedWaypoints(waypoints)[error.waypoint]?.text;
   if (name && error.code === "off_map") return `The road map does not cover ${name}.`;
   if (name && error.code === "no_route") return `No road on the map leads to ${name}.`;
   return error.message;

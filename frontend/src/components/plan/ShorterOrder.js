@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { routeKey, routeRequest } from "@tripcost/domain";
+import { placedWaypoints, routeKey, routeRequest } from "@tripcost/domain";
 
 import { findShorterOrder } from "../../services/api/maps";
 import { showDuration, showKm } from "../../services/display";
@@ -20,7 +20,7 @@ function Suggestion({ draft, request, onAccept }) {
   const asking = useMutation({ mutationFn: () => findShorterOrder(request) });
   const answer = asking.data;
   if (answer?.savedKm > 0) {
-    const placed = draft.waypoints.filter(({ place }) => place);
+    const placed = placedWaypoints(draft.waypoints);
     const names = answer.order.map((from, index) => `${index + 1}. ${placed[from].text}`);
     return (
       <Notice

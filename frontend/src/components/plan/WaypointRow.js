@@ -1,4 +1,4 @@
-import { waypointRole } from "@tripcost/domain";
+import { placedWaypoints, waypointRole } from "@tripcost/domain";
 import { useContext } from "react";
 import { View } from "react-native";
 
@@ -17,7 +17,7 @@ import { WaypointListContext } from "./listContext";
 const GAP_HEIGHT = 28;
 
 function legAfter({ route, waypoints, manualDistance: { unit } }, index) {
-  const placed = waypoints.filter(({ place }) => place);
+  const placed = placedWaypoints(waypoints);
   const leg = route?.legs[placed.indexOf(waypoints[index])];
   return leg && showStretch(leg, unit);
 }

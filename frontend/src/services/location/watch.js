@@ -1,5 +1,6 @@
 import { isUsableFix } from "@tripcost/domain";
 
+import { takingTurns } from "../takingTurns";
 import { isEnoughFor, readAccess } from "./access";
 import { onAppReturn } from "./appReturn";
 import { startFixes, stopFixes } from "./device";
@@ -9,11 +10,7 @@ const RESTART_AFTER_MS = 20_000;
 const NO_FIX_AFTER_MS = 30_000;
 
 // Starts and stops take turns, so that a slow start can never outlive the stop that followed it.
-let lastChange = Promise.resolve();
-function inOrder(change) {
-  lastChange = lastChange.then(change, change);
-  return lastChange;
-}
+const inOrder = takingTurns();
 
 /** Also ends the updates that a killed app left registered with the system. */
 export const switchLocationOff = () => inOrder(stopFixes);

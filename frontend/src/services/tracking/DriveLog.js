@@ -3,6 +3,7 @@ import { chunkSchema, packPoints, unpackPoints } from "@tripcost/domain";
 import { z } from "zod";
 
 import { listKeys, readRecord, readRecords, removeRecord, writeRecord } from "../storage/records";
+import { takingTurns } from "../takingTurns";
 
 const DRIVE_KEY = "drive";
 const CHUNK_PREFIX = "track:";
@@ -32,7 +33,7 @@ export class DriveLog {
   #nextIndex;
   #open = null;
   #unwritten = new Set();
-  #lastWrite = Promise.resolve();
+  #inTurn = takingTurns();
 
   constructor(nextIndex = 0) {
     this.#nextIndex = nextIndex;
@@ -57,15 +58,13 @@ export class DriveLog {
 
   /** Stores the new points, then `drive`. What fails is written again by the next call. */
   write(drive) {
-    const writeNow = async () => {
+    return this.#inTurn(async () => {
       for (const chunk of [...this.#unwritten]) {
         const { length } = chunk.points;
         await writeRecord(chunk.key, packPoints(chunk.points));
         if (chunk.points.length === length) this.#unwritten.delete(chunk);
       }
       await writeRecord(DRIVE_KEY, drive);
-    };
-    this.#lastWrite = this.#lastWrite.then(writeNow, writeNow);
-    return this.#lastWrite;
+    });
   }
 }

@@ -1,11 +1,11 @@
-import { Track, encodeLine, simplifyLine } from "@tripcost/domain";
+import { LIMITS, Track, encodeLine, simplifyLine } from "@tripcost/domain";
 
 import { watchDrive } from "../location";
 import { DriveLog } from "./DriveLog";
 import { keepScreenAwake } from "./keepAwake";
 
 const SAVE_EVERY_MS = 5000;
-const LINE_POINTS = 300;
+const LINE_POINTS = LIMITS.storedLinePoints;
 
 const NEW_DRIVE = { segment: 0, distanceKm: 0, bridgedKm: 0, elapsedMs: 0 };
 

@@ -1,6 +1,6 @@
-import { haversineKm } from "#domain";
+import { boxAround, haversineKm } from "#domain";
 
-import { boxAround, cellOf, centreOfCell, remoteness, sortedBy, townOf } from "../geography.js";
+import { cellOf, centreOfCell, remoteness, sortedBy, townOf } from "../geography.js";
 import { distinctWords, fold } from "../words.js";
 import { fromWorld, onSameSide, worldTownNear } from "./gatherTowns.js";
 

@@ -1,6 +1,6 @@
-import { haversineKm } from "#domain";
+import { boxAround, haversineKm } from "#domain";
 
-import { boxAround, centreOf, nearestTo } from "../geography.js";
+import { centreOf, nearestTo } from "../geography.js";
 import { isNearRoad } from "../roadCells.js";
 import { fold, houseKeyOf, keyOf, spellingsOf } from "../words.js";
 import { categoryWords } from "./categoryWords.js";

@@ -1,6 +1,6 @@
-import { haversineKm } from "#domain";
+import { boxAround, haversineKm } from "#domain";
 
-import { boxAround, reachKmOf, remoteness, sortedBy, townOf } from "../geography.js";
+import { reachKmOf, remoteness, sortedBy, townOf } from "../geography.js";
 import { isNearRoad } from "../roadCells.js";
 import { spellingsOf } from "../words.js";
 

@@ -1,6 +1,5 @@
-import { haversineKm } from "#domain";
+import { KM_PER_DEGREE, haversineKm, kmPerDegreeEast } from "#domain";
 
-import { KM_PER_DEGREE, kmPerDegreeEast } from "../geography.js";
 import { fold } from "../words.js";
 
 const COMPASS = "north north-east east south-east south south-west west north-west".split(" ");
